@@ -1,0 +1,4 @@
+export interface NetworkStatus {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
