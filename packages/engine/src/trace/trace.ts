@@ -1,0 +1,103 @@
+/** Display data for the trace player. Every value is already formatted in the task's language. */
+export interface Trace {
+  /** One run, or one per input of a question that has inputs. */
+  runs: TraceRun[];
+}
+
+export interface TraceRun {
+  /** The run's input, such as "s = 3, t = 7"; null for a program that reads none. */
+  label: string | null;
+  steps: TraceStep[];
+}
+
+/** 1-based, inclusive line numbers of the listing. */
+export interface LineRange {
+  first: number;
+  last: number;
+}
+
+/**
+ * | kind         | expression       | result  |
+ * | ------------ | ---------------- | ------- |
+ * | `assignment` | `s = 10 + 4 * 2` | `18`    |
+ * | `input`      | `x = 7`          | null    |
+ * | `condition`  | `7 > 9`          | `False` |
+ * | `loop-next`  | `i = 4`          | null    |
+ * | `loop-end`   | `range(2, 6)`    | null    |
+ * | `call`       | `f(3, 4)`        | null    |
+ * | `return`     | `return 3 * 2`   | `6`     |
+ * | `output`     | `print(18 + 1)`  | `19`    |
+ * | `jump`       | `break`          | null    |
+ *
+ * A `call` step is on the caller's line, and already has the new frame and its variables.
+ */
+export type TraceStepKind =
+  | 'assignment'
+  | 'input'
+  | 'condition'
+  | 'loop-next'
+  | 'loop-end'
+  | 'call'
+  | 'return'
+  | 'output'
+  | 'jump';
+
+/** The state after one step. Consecutive steps share the objects that did not change. */
+export interface TraceStep {
+  kind: TraceStepKind;
+  lines: LineRange;
+  /** The statement or condition with its values filled in. */
+  expression: string;
+  /** What `expression` evaluates to or prints; null when `expression` already shows it. */
+  result: string | null;
+  /** The outcome of a `condition` step; null for the other kinds. */
+  isConditionTrue: boolean | null;
+  /** The variables of the running function or the main program, in order of first assignment. */
+  variables: TraceVariable[];
+  /** The active calls, outermost first; empty in the main program. */
+  callStack: TraceFrame[];
+  /** Everything printed so far. */
+  output: string;
+}
+
+export type TraceVariable = TraceScalar | TraceArray | TraceMatrix;
+
+export interface TraceScalar {
+  kind: 'scalar';
+  name: string;
+  value: string;
+  /** Whether this step assigned the variable. */
+  isChanged: boolean;
+  /** The value that this step replaced; null if it replaced none. */
+  previousValue: string | null;
+}
+
+export interface TraceArray {
+  kind: 'array';
+  name: string;
+  cells: TraceCell[];
+  isChanged: boolean;
+}
+
+export interface TraceMatrix {
+  kind: 'matrix';
+  name: string;
+  rows: TraceCell[][];
+  isChanged: boolean;
+}
+
+export interface TraceCell {
+  value: string;
+  isRead: boolean;
+  isWritten: boolean;
+  /** The value that this step replaced; null if it replaced none. */
+  previousValue: string | null;
+}
+
+export interface TraceFrame {
+  functionName: string;
+  /** The values at the moment of the call. */
+  arguments: { name: string; value: string }[];
+  /** Set in the step that returns a value from this frame. */
+  returnValue: string | null;
+}
