@@ -1,0 +1,37 @@
+import {
+  ALL_LANGUAGES,
+  DIFFICULTIES,
+  QUESTION_KINDS,
+  RESULT_TYPES,
+  TOPIC_IDS,
+  type GeneratedTask,
+} from '@dry-run/engine';
+import { z } from 'zod';
+
+export const langSchema = z.enum(ALL_LANGUAGES);
+export const topicIdSchema = z.enum(TOPIC_IDS);
+export const difficultySchema = z.literal(DIFFICULTIES);
+export const difficultyFilterSchema = z.literal([...DIFFICULTIES, 'mixed']);
+
+/** The only fields of a task that a student receives before the answers are revealed. */
+export const studentTaskSchema = z.object({
+  id: z.string(),
+  topic: topicIdSchema,
+  difficulty: difficultySchema,
+  lang: langSchema,
+  code: z.string(),
+  question: z.string(),
+  options: z.array(z.string()).optional(),
+});
+export type StudentTask = z.infer<typeof studentTaskSchema>;
+
+export const generatedTaskSchema = studentTaskSchema.extend({
+  templateId: z.string(),
+  algorithm: z.string(),
+  seed: z.number(),
+  params: z.record(z.string(), z.union([z.number(), z.array(z.number())])),
+  runnableSource: z.string(),
+  questionKind: z.enum(QUESTION_KINDS),
+  resultType: z.enum(RESULT_TYPES),
+  expected: z.string(),
+}) satisfies z.ZodType<GeneratedTask>;
