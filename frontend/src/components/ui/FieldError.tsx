@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Column, Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Row gap="xs">
+      <Icon name="alert-circle" size={14} color="destructive" />
+      <Column isFlexible>
+        <Text role="alert" variant="caption" color="destructive">
+          {message}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../../../constants/colors';
+import { SPACING } from '../../../constants/layout';
+import { Column, Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  /** Shown on the title's line. */
+  titleAccessory?: ReactNode;
+  /** A string is set as secondary text. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Applies only to a row with `onPress`. */
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  titleAccessory,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron = true,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible>
+        <Row canWrap style={styles.titleLine}>
+          <Text variant="heading" color={titleColor} style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </Row>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!touchableProps.onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+  return (
+    <Touchable {...touchableProps} style={[styles.row, style]}>
+      {content}
+      {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  titleLine: { columnGap: SPACING.sm },
+  title: { flexShrink: 1, fontSize: 15 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TONES, type Tone } from '../../../constants/colors';
+import { SPACING } from '../../../constants/layout';
+import { Card } from './Card';
+import { Column } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TextButton, type LabeledAction } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+interface NoticeProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: LabeledAction;
+}
+
+/** A tinted message that screen readers announce when it appears. */
+export function Notice({
+  title,
+  message,
+  tone = 'warning',
+  icon = 'alert-circle',
+  action,
+}: NoticeProps): ReactElement {
+  const { foreground, background } = TONES[tone];
+  useAnnouncement(`${title}. ${message ?? ''}`);
+  return (
+    <Card role="alert" color={background} style={styles.notice}>
+      <Icon name={icon} size={22} color={foreground} />
+      <Column isFlexible>
+        <Text variant="heading" color={foreground}>
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="small">{message}</Text>}
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={foreground} />
+          </View>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', paddingVertical: SPACING.md },
+  action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+});

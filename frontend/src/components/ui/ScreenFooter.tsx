@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ColorName } from '../../../constants/colors';
+import { CONTENT_COLUMN, RADIUS, SPACING } from '../../../constants/layout';
+import { useThemeColors } from './useThemeColors';
+
+interface BottomPanelProps extends PropsWithChildren {
+  color?: ColorName;
+  /** Omits the bottom safe-area inset, which the tab bar already covers. */
+  isAboveTabBar?: boolean;
+}
+
+/** A full-width panel with rounded top corners at the bottom edge. */
+export function BottomPanel({
+  color = 'surface',
+  isAboveTabBar = false,
+  children,
+}: BottomPanelProps): ReactElement {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const themedStyle = {
+    paddingBottom: isAboveTabBar ? 0 : Math.max(insets.bottom, SPACING.sm),
+    backgroundColor: colors[color],
+    boxShadow: `0 -2px 10px ${colors.shadow}`,
+  };
+  return <View style={[styles.panel, themedStyle]}>{children}</View>;
+}
+
+/** Holds a screen's main actions, and stays above the keyboard. */
+export function ScreenFooter({ children, ...panelProps }: BottomPanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - SPACING.sm, 0) }}>
+      <BottomPanel {...panelProps}>
+        <View style={styles.content}>{children}</View>
+      </BottomPanel>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+  content: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+});
