@@ -15,3 +15,7 @@ export const MAX_RATING_DEVICE_COUNT = 10;
 export const RATING_WINDOW_SIZE = 20;
 /** The number of answers below which a topic has no score. */
 export const MIN_RATED_ANSWER_COUNT = 5;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+export const MAX_SIGN_IN_CODE_TRY_COUNT = 5;

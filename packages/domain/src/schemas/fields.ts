@@ -37,7 +37,12 @@ export const opaqueIdSchema = z
   .string()
   .regex(/^[!-~]{1,200}$/, 'Expected 1 to 200 printable ASCII characters');
 
-// The year is bounded because PostgreSQL has no year 0 and ISO strings need four digits to sort.
+// ISO 8601 allows years that PostgreSQL or `Date.prototype.toISOString` cannot round-trip.
+function isStorableTime(timestamp: string): boolean {
+  const year = new Date(timestamp).getUTCFullYear();
+  return year >= 1900 && year <= 2999;
+}
+
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'Expected an ISO 8601 date and time' })
-  .refine(text => /^[1-8]/.test(text), 'Expected a year from 1000 to 8999');
+  .refine(isStorableTime, 'Choose a year from 1900 to 2999');

@@ -35,3 +35,15 @@ export const generatedTaskSchema = studentTaskSchema.extend({
   resultType: z.enum(RESULT_TYPES),
   expected: z.string(),
 }) satisfies z.ZodType<GeneratedTask>;
+
+export const hiddenTasksSchema = z.object({
+  isRevealed: z.literal(false),
+  tasks: z.array(studentTaskSchema),
+});
+
+export const revealedTasksSchema = z.object({
+  isRevealed: z.literal(true),
+  tasks: z.array(generatedTaskSchema),
+});
+
+export type VisibleTasks = z.infer<typeof hiddenTasksSchema | typeof revealedTasksSchema>;

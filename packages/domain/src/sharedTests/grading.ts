@@ -1,0 +1,53 @@
+import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/engine';
+
+import type { GradedAnswer, Submission } from '../schemas/submission';
+import { countSecondsBetween, getEarlierTime } from '../time';
+import { isAnswered } from './answers';
+import type { AnswersByTaskId, ParticipationRecord, TestRecord, WithTasks } from './records';
+import { calculateDeadline, isTestClosed } from './timing';
+
+type Delivery = Pick<
+  Submission,
+  'attemptId' | 'durationSec' | 'submittedAt' | 'endedBy' | 'lateSec'
+>;
+
+function gradeAnswer(task: GeneratedTask, given: string): GradedAnswer {
+  const correct = isAnswerCorrect(task, given);
+  const diagnosis = !correct && isAnswered(given) ? diagnoseAnswer(task, given) : null;
+  return { taskId: task.id, given, correct, misconceptionId: diagnosis?.misconceptionId ?? null };
+}
+
+/** Grades `givenAnswers` against the participant's own stored tasks. Unanswered is wrong. */
+export function gradeParticipation(
+  { id, testId, userId, displayName, tasks }: WithTasks<ParticipationRecord>,
+  givenAnswers: AnswersByTaskId,
+  delivery: Delivery
+): Submission {
+  const answers = tasks.map(task => gradeAnswer(task, givenAnswers[task.id] ?? ''));
+  const score = answers.filter(answer => answer.correct).length;
+  return { id, testId, userId, displayName, score, total: tasks.length, answers, ...delivery };
+}
+
+/**
+ * Returns the submission to store for a participant of a closed test who saved answers and never
+ * submitted, or null for any other participant.
+ */
+export function gradeAtClosing(
+  test: TestRecord,
+  participation: WithTasks<ParticipationRecord>,
+  now: Date
+): Submission | null {
+  const { savedAnswers, startedAt, submission } = participation;
+  const isPending = submission === null && Object.keys(savedAnswers).length > 0;
+  if (!isPending || test.closesAt === null || !isTestClosed(test, now)) {
+    return null;
+  }
+  const endedAt = getEarlierTime(test.closesAt, calculateDeadline(test, startedAt));
+  return gradeParticipation(participation, savedAnswers, {
+    attemptId: null,
+    durationSec: countSecondsBetween(startedAt, endedAt),
+    submittedAt: test.closesAt.toISOString(),
+    endedBy: 'closing',
+    lateSec: 0,
+  });
+}
