@@ -11,8 +11,10 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
-  /** Shown on the title's line. */
-  titleAccessory?: ReactNode;
+  /** Follows the title, and wraps below it when there is no room. */
+  badge?: ReactNode;
+  /** Ends the title's line. */
+  value?: ReactNode;
   /** A string is set as secondary text. */
   subtitle?: ReactNode;
   leading?: ReactNode;
@@ -24,7 +26,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   titleColor,
-  titleAccessory,
+  badge,
+  value,
   subtitle,
   leading,
   trailing,
@@ -36,11 +39,14 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible>
-        <Row canWrap style={styles.titleLine}>
-          <Text variant="heading" color={titleColor} style={styles.title}>
-            {title}
-          </Text>
-          {titleAccessory}
+        <Row gap="sm">
+          <Row canWrap isFlexible style={styles.titleLine}>
+            <Text variant="heading" color={titleColor} style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </Row>
+          {value}
         </Row>
         {typeof subtitle === 'string' ? (
           <Text variant="caption" color="secondaryText">

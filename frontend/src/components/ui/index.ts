@@ -39,3 +39,4 @@ export * from './Touchable';
 export * from './useAnnouncement';
 export * from './useThemeColors';
 export * from './WindowDots';
+export * from './useCopyAction';

@@ -1,0 +1,48 @@
+import type { StudentTask } from '@dry-run/domain';
+import { parseQuestion, TOPIC_NAMES } from '@dry-run/engine';
+import { memo, type ReactElement } from 'react';
+
+import { Badge, Column, Row, Text } from '../../../components/ui';
+import { usePreference } from '../../preferences/preferencesStore';
+import { CodeListing } from './CodeListing';
+import { InputTableCard } from './InputTableCard';
+
+interface TaskStatementProps {
+  /** A task without `runnableSource`, as in a running test, has no Copy button. */
+  task: StudentTask & { runnableSource?: string };
+}
+
+/** The question and its listing. Memoised, so that a key press does not render it again. */
+export const TaskStatement = memo(function TaskStatement({
+  task,
+}: TaskStatementProps): ReactElement {
+  const fontSize = usePreference('fontSize');
+  const { prompt, answerHint, inputTable } = parseQuestion(task.question);
+  return (
+    <Column gap="md">
+      <Column gap="sm">
+        <Row gap="sm" canWrap>
+          <Badge label={TOPIC_NAMES[task.topic]} />
+          <Badge label={`Difficulty ${task.difficulty}`} tone="neutral" />
+        </Row>
+        <Column>
+          <Text role="heading" variant="title">
+            {prompt}
+          </Text>
+          {answerHint !== null && (
+            <Text variant="small" color="secondaryText">
+              {answerHint}
+            </Text>
+          )}
+        </Column>
+      </Column>
+      {inputTable && <InputTableCard {...inputTable} />}
+      <CodeListing
+        code={task.code}
+        lang={task.lang}
+        fontSize={fontSize}
+        runnableSource={task.runnableSource}
+      />
+    </Column>
+  );
+});

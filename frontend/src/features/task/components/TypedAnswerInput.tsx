@@ -1,0 +1,92 @@
+import { MAX_ANSWER_LENGTH } from '@dry-run/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
+import { FIXED_BAR_FONT_SCALE, FONTS } from '../../../../constants/typography';
+import { Column, FieldError, Row, Text, Touchable, useThemeColors } from '../../../components/ui';
+import { AnswerKeypad } from './AnswerKeypad';
+
+interface TypedAnswerInputProps {
+  value: string;
+  onChange: (value: string) => void;
+  /** Called by the system keyboard's return key. */
+  onSubmit: () => void;
+}
+
+/** The answer field with its two-row keypad. "abc" switches to the system keyboard. */
+export function TypedAnswerInput({
+  value,
+  onChange,
+  onSubmit,
+}: TypedAnswerInputProps): ReactElement {
+  const colors = useThemeColors();
+  const [isKeypadShown, setIsKeypadShown] = useState(true);
+  return (
+    <Column gap="sm">
+      <Row style={[styles.field, { borderColor: colors.accent }]}>
+        <TextInput
+          // showSoftInputOnFocus applies at the next focus, which remounting with autoFocus causes.
+          key={String(isKeypadShown)}
+          autoFocus
+          showSoftInputOnFocus={!isKeypadShown}
+          // The keypad edits only the end of the answer, so the caret stays there.
+          selection={isKeypadShown ? { start: value.length, end: value.length } : undefined}
+          aria-label="Your answer"
+          placeholder="Your answer"
+          placeholderTextColor={colors.secondaryText}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          maxLength={MAX_ANSWER_LENGTH}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          returnKeyType="done"
+          maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+          style={[styles.input, { color: colors.text }]}
+        />
+        <Touchable
+          aria-label={isKeypadShown ? 'abc, use the full keyboard' : '123, use the keypad'}
+          onPress={() => setIsKeypadShown(!isKeypadShown)}
+          style={styles.toggle}
+        >
+          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
+            {isKeypadShown ? 'abc' : '123'}
+          </Text>
+        </Touchable>
+      </Row>
+      {value.length >= MAX_ANSWER_LENGTH && (
+        <FieldError message={`An answer can have up to ${MAX_ANSWER_LENGTH} characters`} />
+      )}
+      {isKeypadShown && (
+        <AnswerKeypad
+          onCharacter={character => onChange((value + character).slice(0, MAX_ANSWER_LENGTH))}
+          onBackspace={() => onChange(Array.from(value).slice(0, -1).join(''))}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { borderWidth: 1.5, borderRadius: RADIUS.button },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: 0,
+    paddingLeft: SPACING.md,
+    fontFamily: FONTS.code,
+    fontSize: 18,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  toggle: {
+    minWidth: 52,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

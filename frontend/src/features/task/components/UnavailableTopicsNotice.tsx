@@ -1,0 +1,36 @@
+import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
+import type { ReactElement } from 'react';
+
+import { Notice } from '../../../components/ui';
+
+interface UnavailableTopicsNoticeProps {
+  selectedTopics: readonly TopicId[];
+  unavailableTopics: readonly TopicId[];
+}
+
+/** Explains topics that have no template in the selected languages. Only Pascal has such gaps. */
+export function UnavailableTopicsNotice({
+  selectedTopics,
+  unavailableTopics,
+}: UnavailableTopicsNoticeProps): ReactElement | null {
+  if (unavailableTopics.length === 0) {
+    return null;
+  }
+  if (unavailableTopics.length === selectedTopics.length) {
+    return (
+      <Notice
+        title="Pascal tasks are not yet available for these topics"
+        message="Pick another topic or add a language."
+      />
+    );
+  }
+  const topicNames = unavailableTopics.map(topic => TOPIC_NAMES[topic]).join(', ');
+  return (
+    <Notice
+      tone="accent"
+      icon="info"
+      title={`No Pascal tasks yet for ${topicNames}`}
+      message="The tasks will come from your other topics."
+    />
+  );
+}

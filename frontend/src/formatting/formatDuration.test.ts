@@ -1,0 +1,12 @@
+import { expect, it } from 'vitest';
+
+import { formatDuration } from './formatDuration';
+
+it.each([
+  [0, '0 s'],
+  [59.6, '1 min 00 s'],
+  [362, '6 min 02 s'],
+  [3900, '1 h 05 min'],
+])('formats %d seconds as "%s"', (durationSec, expected) => {
+  expect(formatDuration(durationSec)).toBe(expected);
+});
