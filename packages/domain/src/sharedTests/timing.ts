@@ -1,5 +1,11 @@
 import type { TestState } from '../schemas/sharedTest';
-import { addMilliseconds, countSecondsBetween, getEarlierTime, MINUTE_MS } from '../time';
+import {
+  addMilliseconds,
+  countSecondsBetween,
+  getEarlierTime,
+  getLaterTime,
+  MINUTE_MS,
+} from '../time';
 import type { TestRecord } from './records';
 
 /** The time after a deadline that a phone has to deliver its answers. */

@@ -1,0 +1,96 @@
+import * as domain from '@dry-run/domain';
+import type { Caller, ParticipationRecord, TestRecord, WithTasks } from '@dry-run/domain';
+
+import { generateId, hashText } from './fakeRandom';
+import type { FakeStore } from './fakeStore';
+
+type StoredParticipation = WithTasks<ParticipationRecord>;
+
+/** Returns the test's participations, after grading any that its closing left pending. */
+export function listParticipations(
+  store: FakeStore,
+  test: TestRecord,
+  now: Date
+): StoredParticipation[] {
+  const participations = store.participations.filter(({ testId }) => testId === test.id);
+  for (const participation of participations) {
+    participation.submission ??= domain.gradeAtClosing(test, participation, now);
+  }
+  return participations;
+}
+
+function findParticipation(
+  store: FakeStore,
+  caller: Caller,
+  testId: string
+): { test: WithTasks<TestRecord>; participation: StoredParticipation | undefined } {
+  const test = store.testsById.get(testId);
+  domain.assertPublishedTest(test);
+  const participations = listParticipations(store, test, caller.now);
+  return { test, participation: participations.find(({ userId }) => userId === caller.userId) };
+}
+
+export function getTestByCode(store: FakeStore, input: string, now: Date): domain.TestPreview {
+  const joinCode = domain.parseJoinCode(input);
+  const test = [...store.testsById.values()].find(candidate => candidate.joinCode === joinCode);
+  return domain.previewTest(test, now);
+}
+
+export function joinTest(
+  store: FakeStore,
+  caller: Caller,
+  testId: string,
+  { displayName }: domain.JoinRequest
+): domain.Participation {
+  const { test, participation } = findParticipation(store, caller, testId);
+  if (participation) {
+    domain.assertCanResume(test, caller.now);
+    return domain.toParticipation(test, participation, caller.now);
+  }
+  const participant = {
+    id: generateId(),
+    displayName,
+    tasks: domain.generateStudentTasks(test, caller.userId, hashText),
+    takenNames: listParticipations(store, test, caller.now).map(other => other.displayName),
+  };
+  const started = domain.startParticipation(test, participant, caller);
+  Object.assign(test, started.schedule);
+  store.participations.push(started.participation);
+  return domain.toParticipation(test, started.participation, caller.now);
+}
+
+export function getParticipation(
+  store: FakeStore,
+  caller: Caller,
+  testId: string
+): domain.Participation {
+  const { test, participation } = findParticipation(store, caller, testId);
+  domain.assertJoined(participation);
+  return domain.toParticipation(test, participation, caller.now);
+}
+
+export function saveAnswers(
+  store: FakeStore,
+  caller: Caller,
+  testId: string,
+  { answers }: domain.AnswerUpdate
+): domain.RemainingTime {
+  const { test, participation } = findParticipation(store, caller, testId);
+  domain.assertJoined(participation);
+  domain.assertCanSaveAnswers(test, participation, answers, caller.now);
+  participation.savedAnswers = domain.mergeAnswers(participation.savedAnswers, answers);
+  return { remainingSec: domain.calculateRemainingSec(test, participation.startedAt, caller.now) };
+}
+
+export function submitTest(
+  store: FakeStore,
+  caller: Caller,
+  testId: string,
+  request: domain.SubmissionRequest
+): domain.SubmissionReceipt {
+  const { test, participation } = findParticipation(store, caller, testId);
+  domain.assertJoined(participation);
+  const submission = domain.acceptSubmission(test, participation, request, caller.now);
+  participation.submission = submission;
+  return domain.toSubmissionReceipt(test, { ...participation, submission }, caller.now);
+}
