@@ -3,14 +3,18 @@ import { SourceCodePro_700Bold } from '@expo-google-fonts/source-code-pro/700Bol
 import Feather from '@expo/vector-icons/Feather';
 import type { FontSource } from 'expo-font';
 
+import openSauceBold from '../assets/fonts/OpenSauceOne-Bold.ttf';
+import openSauceMedium from '../assets/fonts/OpenSauceOne-Medium.ttf';
+import openSauceRegular from '../assets/fonts/OpenSauceOne-Regular.ttf';
+import openSauceSemiBold from '../assets/fonts/OpenSauceOne-SemiBold.ttf';
 import { FONTS } from './typography';
 
 export const FONT_ASSETS: Record<string, FontSource> = {
   ...Feather.font,
-  [FONTS.regular]: require('../assets/fonts/OpenSauceOne-Regular.ttf'),
-  [FONTS.medium]: require('../assets/fonts/OpenSauceOne-Medium.ttf'),
-  [FONTS.semibold]: require('../assets/fonts/OpenSauceOne-SemiBold.ttf'),
-  [FONTS.bold]: require('../assets/fonts/OpenSauceOne-Bold.ttf'),
+  [FONTS.regular]: openSauceRegular,
+  [FONTS.medium]: openSauceMedium,
+  [FONTS.semibold]: openSauceSemiBold,
+  [FONTS.bold]: openSauceBold,
   [FONTS.code]: SourceCodePro_400Regular,
   [FONTS.codeBold]: SourceCodePro_700Bold,
 };

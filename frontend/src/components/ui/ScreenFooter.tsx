@@ -11,12 +11,15 @@ interface BottomPanelProps extends PropsWithChildren {
   color?: ColorName;
   /** Omits the bottom safe-area inset, which the tab bar already covers. */
   isAboveTabBar?: boolean;
+  /** Omits the rounded corners and the shadow, so that the two panels read as one. */
+  isBelowFooter?: boolean;
 }
 
 /** A full-width panel with rounded top corners at the bottom edge. */
 export function BottomPanel({
   color = 'surface',
   isAboveTabBar = false,
+  isBelowFooter = false,
   children,
 }: BottomPanelProps): ReactElement {
   const colors = useThemeColors();
@@ -24,9 +27,9 @@ export function BottomPanel({
   const themedStyle = {
     paddingBottom: isAboveTabBar ? 0 : Math.max(insets.bottom, SPACING.sm),
     backgroundColor: colors[color],
-    boxShadow: `0 -2px 10px ${colors.shadow}`,
   };
-  return <View style={[styles.panel, themedStyle]}>{children}</View>;
+  const edgeStyle = [styles.roundedTop, { boxShadow: `0 -2px 10px ${colors.shadow}` }];
+  return <View style={[styles.panel, themedStyle, !isBelowFooter && edgeStyle]}>{children}</View>;
 }
 
 /** Holds a screen's main actions, and stays above the keyboard. */
@@ -42,7 +45,8 @@ export function ScreenFooter({ children, ...panelProps }: BottomPanelProps): Rea
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+  panel: { flexShrink: 1 },
+  roundedTop: { borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
   content: {
     ...CONTENT_COLUMN,
     gap: SPACING.md,

@@ -27,7 +27,8 @@ const preferencesSchema = z.object({
     .catch({ topics: [], difficulty: 'mixed', count: 10 }),
 });
 
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
+export type PracticeOptions = Preferences['practiceOptions'];
 
 /** Settings of the phone, shared by all its accounts. */
 export const preferencesStore = createPersistentStore('preferences', preferencesSchema);

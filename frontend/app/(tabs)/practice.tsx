@@ -1,0 +1,1 @@
+export { TopicPickerScreen as default } from '../../src/features/practice/screens/TopicPickerScreen';

@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { routeContext } from './routeContext';
+import { ServicesContext, type Services } from './services/services';
+import { useAppQueryClient } from './useAppQueryClient';
+
+void preventAutoHideAsync();
+
+export function AppRoot({ services }: { services: Services }): ReactElement {
+  const queryClient = useAppQueryClient(services.networkStatus);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <ExpoRoot context={routeContext} />
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,90 @@
+import { format } from 'date-fns/format';
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../../constants/layout';
+import { Badge, Icon, ListRow, ProgressRing, Text } from '../../../components/ui';
+import { formatCount } from '../../../formatting/formatCount';
+import { formatRoundedDuration } from '../../../formatting/formatDuration';
+import type { Attempt } from '../../attempts/attempt';
+import { formatAttemptTitle } from '../../attempts/formatAttemptTitle';
+import { SwipeToDelete } from './SwipeToDelete';
+
+function getAttemptPath({ id, testId, state }: Attempt): string {
+  if (testId !== null) {
+    return `/participations/${testId}`;
+  }
+  return state === 'in_progress' ? '/task' : `/attempts/${id}`;
+}
+
+function AttemptBadge({ attempt }: { attempt: Attempt }): ReactElement | null {
+  if (attempt.testId !== null) {
+    return <Badge label="Test" />;
+  }
+  return attempt.state === 'in_progress' ? <Badge label="Unfinished" tone="neutral" /> : null;
+}
+
+function ScoreRing({ percent }: { percent: number | null }): ReactElement {
+  return (
+    <ProgressRing percent={percent ?? 0} size={44}>
+      {percent === null ? (
+        <Icon name="more-horizontal" size={16} color="secondaryText" />
+      ) : (
+        <Text variant="badge" font="bold" allowFontScaling={false} style={styles.percent}>
+          {Math.round(percent)}%
+        </Text>
+      )}
+    </ProgressRing>
+  );
+}
+
+interface AttemptRowProps {
+  attempt: Attempt;
+  onDelete: () => void;
+}
+
+export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement {
+  const isSwiped = useRef(false);
+  const { taskCount } = attempt;
+  const correctCount = attempt.state === 'in_progress' ? null : attempt.correctCount;
+  const facts = [
+    correctCount === null ? formatCount(taskCount, 'task') : `${correctCount} of ${taskCount}`,
+    formatRoundedDuration(attempt.durationMs / 1000),
+    format(attempt.startedAt, 'HH:mm'),
+  ];
+
+  function openAttempt(): void {
+    if (!isSwiped.current) {
+      router.navigate(getAttemptPath(attempt));
+    }
+  }
+
+  return (
+    <SwipeToDelete
+      onDelete={onDelete}
+      onSwipeChange={value => {
+        isSwiped.current = value;
+      }}
+    >
+      <ListRow
+        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+        onAccessibilityAction={onDelete}
+        leading={
+          <ScoreRing percent={correctCount === null ? null : (100 * correctCount) / taskCount} />
+        }
+        title={formatAttemptTitle(attempt)}
+        badge={<AttemptBadge attempt={attempt} />}
+        subtitle={facts.join(' · ')}
+        onPress={openAttempt}
+        onLongPress={onDelete}
+        style={styles.row}
+      />
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: SPACING.md },
+  percent: { fontSize: 11 },
+});

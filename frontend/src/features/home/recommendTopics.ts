@@ -1,0 +1,40 @@
+import type { TopicRating } from '@dry-run/domain';
+import { TOPIC_IDS, type Difficulty, type TopicId } from '@dry-run/engine';
+
+import { getTopicScore } from '../rating/topicScore';
+
+const RECOMMENDATION_COUNT = 3;
+const WEAK_SCORE_LIMIT = 50;
+const STRONG_SCORE = 75;
+
+interface Recommendation {
+  topic: TopicId;
+  score: number | null;
+  difficulty: Difficulty;
+}
+
+function chooseDifficulty(score: number | null): Difficulty {
+  if (score === null || score < WEAK_SCORE_LIMIT) {
+    return 1;
+  }
+  return score < STRONG_SCORE ? 2 : 3;
+}
+
+/** Returns the weakest topics, then unrated ones. One is always unrated while any topic is. */
+export function recommendTopics(ratings: readonly TopicRating[]): Recommendation[] {
+  const topics = TOPIC_IDS.map(topic => {
+    const score = getTopicScore(ratings, topic);
+    return { topic, score, difficulty: chooseDifficulty(score) };
+  });
+  const unratedTopics = topics.filter(({ score }) => score === null);
+  const ratedTopics = topics
+    .filter(({ score }) => score !== null)
+    .sort((left, right) => Number(left.score) - Number(right.score));
+  const weakTopics = ratedTopics
+    .filter(({ score }) => Number(score) < STRONG_SCORE)
+    .slice(0, RECOMMENDATION_COUNT - 1);
+  return [...weakTopics, ...unratedTopics, ...ratedTopics.slice(weakTopics.length)].slice(
+    0,
+    RECOMMENDATION_COUNT
+  );
+}

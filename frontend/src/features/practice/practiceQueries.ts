@@ -1,0 +1,77 @@
+import type { GeneratedTask } from '@dry-run/engine';
+
+import type { SqlReader, SqlTransaction } from '../../services/database';
+import { abandonPractice } from '../attempts/abandonPractice';
+import { countAnswers, insertAnswer } from '../attempts/answerQueries';
+import { listTopics, type AnsweredTask, type Attempt } from '../attempts/attempt';
+import { findAttempt, findUnfinishedPractice, saveAttempt } from '../attempts/attemptQueries';
+import { insertTasks, listTasks } from '../attempts/taskQueries';
+
+type AttemptKey = Pick<Attempt, 'id' | 'ownerId'>;
+
+export interface UnfinishedPractice {
+  attempt: Attempt;
+  tasks: GeneratedTask[];
+  /** Tasks are answered in order, so this is also the index of the next one. */
+  answerCount: number;
+}
+
+export async function startPractice(
+  transaction: SqlTransaction,
+  start: AttemptKey & { startedAt: string },
+  tasks: readonly GeneratedTask[]
+): Promise<void> {
+  await abandonPractice(transaction, start.ownerId);
+  await saveAttempt(transaction, {
+    ...start,
+    mode: 'practice',
+    state: 'in_progress',
+    testId: null,
+    title: null,
+    topics: listTopics(tasks),
+    taskCount: tasks.length,
+    correctCount: 0,
+    durationMs: 0,
+    finishedAt: null,
+  });
+  await insertTasks(transaction, start.id, tasks);
+}
+
+export async function loadUnfinishedPractice(
+  reader: SqlReader,
+  ownerId: string
+): Promise<UnfinishedPractice | null> {
+  const attempt = await findUnfinishedPractice(reader, ownerId);
+  if (attempt === null) {
+    return null;
+  }
+  return {
+    attempt,
+    tasks: await listTasks(reader, attempt.id),
+    answerCount: await countAnswers(reader, attempt.id),
+  };
+}
+
+/** Stores a task's first answer. The answer to the last task also finishes the attempt. */
+export async function recordPracticeAnswer(
+  transaction: SqlTransaction,
+  { id, ownerId }: AttemptKey,
+  answer: AnsweredTask
+): Promise<void> {
+  const attempt = await findAttempt(transaction, ownerId, id);
+  if (attempt === null) {
+    throw new Error(`attempt "${id}" does not exist for ownerId "${ownerId}"`);
+  }
+  const isFirstAnswer = await insertAnswer(transaction, attempt, answer);
+  if (!isFirstAnswer) {
+    return;
+  }
+  const isLastTask = answer.taskIndex === attempt.taskCount - 1;
+  await saveAttempt(transaction, {
+    ...attempt,
+    state: isLastTask ? 'finished' : 'in_progress',
+    correctCount: (attempt.correctCount ?? 0) + Number(answer.correct),
+    durationMs: attempt.durationMs + answer.ms,
+    finishedAt: isLastTask ? answer.recordedAt : null,
+  });
+}

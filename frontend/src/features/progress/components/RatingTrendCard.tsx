@@ -1,0 +1,57 @@
+import { MIN_RATED_ANSWER_COUNT } from '@dry-run/domain';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Row, Text } from '../../../components/ui';
+import { ScoreChangeBadge } from '../../rating/components/ScoreChangeBadge';
+import { formatScore } from '../../rating/topicScore';
+import { TREND_DAY_COUNT, type DailyScore } from '../progressQueries';
+import { RatingChart } from './RatingChart';
+
+export function RatingTrendCard({
+  dailyScores,
+}: {
+  dailyScores: readonly DailyScore[];
+}): ReactElement {
+  const scores = dailyScores.map(day => day.score).filter(score => score !== null);
+  const currentScore = scores.at(-1) ?? null;
+  const earliestScore = scores.slice(0, -1)[0] ?? null;
+  const [firstDay] = dailyScores;
+  return (
+    <Card>
+      <Row gap="md">
+        <Column isFlexible>
+          <Text variant="caption" color="secondaryText">
+            Rating, last {TREND_DAY_COUNT} days
+          </Text>
+          <Text variant="display">{formatScore(currentScore)}</Text>
+        </Column>
+        {currentScore !== null && (
+          <ScoreChangeBadge previousScore={earliestScore} score={currentScore} hasIcon />
+        )}
+      </Row>
+      {currentScore === null || firstDay === undefined ? (
+        <Text variant="small" color="secondaryText">
+          The chart starts once a topic has {MIN_RATED_ANSWER_COUNT} answers.
+        </Text>
+      ) : (
+        <Column gap="xs">
+          <RatingChart scores={scores} />
+          <Row style={styles.axis}>
+            <Text variant="caption" color="secondaryText">
+              {format(firstDay.date, 'd MMM')}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              Today
+            </Text>
+          </Row>
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,110 @@
+import { calculateOverallScore } from '@dry-run/domain';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { subDays } from 'date-fns/subDays';
+
+import type { SqlReader } from '../../services/database';
+import { formatLocalDate } from '../attempts/answerQueries';
+import { listRatingsAt } from '../rating/ratingTimeline';
+
+export const TREND_DAY_COUNT = 30;
+/** Only the most recent diagnosed answers count, so a mistake that is overcome leaves the list. */
+const RECENT_MISTAKE_COUNT = 100;
+const FREQUENT_MISTAKE_COUNT = 3;
+
+export interface DailyScore {
+  date: Date;
+  /** The overall rating at the end of the day; null while no topic is rated. */
+  score: number | null;
+}
+
+export interface WeekTotals {
+  taskCount: number;
+  correctCount: number;
+  durationMs: number;
+}
+
+export interface MistakeFrequency {
+  misconceptionId: string;
+  answerCount: number;
+}
+
+/** Returns the number of consecutive days with an answer, ending today or yesterday. */
+export async function countStreakDays(
+  reader: SqlReader,
+  ownerId: string,
+  now: Date
+): Promise<number> {
+  const row = await reader.getFirstAsync<{ dayCount: number }>(
+    `WITH RECURSIVE streak (day) AS (
+       SELECT max(local_date) FROM answers
+       WHERE owner_id = ?1 AND local_date BETWEEN date(?2, '-1 day') AND ?2
+       UNION ALL
+       SELECT (SELECT local_date FROM answers WHERE owner_id = ?1 AND local_date = date(day, '-1 day'))
+       FROM streak WHERE day IS NOT NULL
+     )
+     SELECT count(day) AS dayCount FROM streak`,
+    [ownerId, formatLocalDate(now)]
+  );
+  return row?.dayCount ?? 0;
+}
+
+export async function listDailyScores(
+  reader: SqlReader,
+  ownerId: string,
+  now: Date
+): Promise<DailyScore[]> {
+  const dates = eachDayOfInterval({ start: subDays(now, TREND_DAY_COUNT - 1), end: now });
+  const cutoffs = dates.map(date => endOfDay(date).toISOString());
+  const timeline = await listRatingsAt(reader, ownerId, cutoffs);
+  return dates.map((date, index) => ({
+    date,
+    score: calculateOverallScore(timeline[index] ?? []),
+  }));
+}
+
+/** Sums the answers since Monday. */
+export async function sumWeekTotals(
+  reader: SqlReader,
+  ownerId: string,
+  now: Date
+): Promise<WeekTotals> {
+  const totals = await reader.getFirstAsync<WeekTotals>(
+    `SELECT count(*) AS taskCount, total(correct) AS correctCount, total(ms) AS durationMs
+     FROM answers WHERE owner_id = ? AND local_date BETWEEN ? AND ?`,
+    [ownerId, formatLocalDate(startOfISOWeek(now)), formatLocalDate(now)]
+  );
+  return totals ?? { taskCount: 0, correctCount: 0, durationMs: 0 };
+}
+
+export function listFrequentMistakes(
+  reader: SqlReader,
+  ownerId: string
+): Promise<MistakeFrequency[]> {
+  return reader.getAllAsync<MistakeFrequency>(
+    `SELECT misconception_id AS misconceptionId, count(*) AS answerCount
+     FROM (SELECT misconception_id FROM answers WHERE owner_id = ? AND misconception_id IS NOT NULL
+           ORDER BY recorded_at DESC LIMIT ?)
+     GROUP BY misconception_id ORDER BY answerCount DESC, misconception_id LIMIT ?`,
+    [ownerId, RECENT_MISTAKE_COUNT, FREQUENT_MISTAKE_COUNT]
+  );
+}
+
+export interface ProgressReport {
+  dailyScores: DailyScore[];
+  weekTotals: WeekTotals;
+  frequentMistakes: MistakeFrequency[];
+}
+
+export async function loadProgressReport(
+  reader: SqlReader,
+  ownerId: string,
+  now: Date
+): Promise<ProgressReport> {
+  return {
+    dailyScores: await listDailyScores(reader, ownerId, now),
+    weekTotals: await sumWeekTotals(reader, ownerId, now),
+    frequentMistakes: await listFrequentMistakes(reader, ownerId),
+  };
+}

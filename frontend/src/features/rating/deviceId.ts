@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+const STORAGE_KEY = 'deviceId';
+
+/** Returns the random ID under which this installation uploads its answers. */
+export async function getDeviceId(): Promise<string> {
+  const storedId = await AsyncStorage.getItem(STORAGE_KEY);
+  if (storedId !== null) {
+    return storedId;
+  }
+  const deviceId = randomUUID();
+  await AsyncStorage.setItem(STORAGE_KEY, deviceId);
+  return deviceId;
+}

@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { Screen, useThemeColors } from '../components/ui';
+import { useRatingSync } from '../features/rating/hooks/useRatingSync';
+import { useStartup } from './useStartup';
+
+/** Runs the work that continues on every screen, without rendering the navigator again. */
+function BackgroundSync(): null {
+  useRatingSync();
+  return null;
+}
+
+export function RootLayout(): ReactElement {
+  const colors = useThemeColors();
+  const isReady = useStartup();
+  if (!isReady) {
+    return <Screen />;
+  }
+  return (
+    <>
+      <StatusBar style="auto" />
+      <BackgroundSync />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </>
+  );
+}
