@@ -44,7 +44,7 @@ export function joinTest(
 ): domain.Participation {
   const { test, participation } = findParticipation(store, caller, testId);
   if (participation) {
-    domain.assertCanResume(test, caller.now);
+    domain.assertTestNotClosed(test, caller.now);
     return domain.toParticipation(test, participation, caller.now);
   }
   const participant = {

@@ -27,7 +27,7 @@ export function numberRepeatedName(name: string, takenNames: readonly string[]):
   return candidate;
 }
 
-export function assertCanResume(test: TestRecord, now: Date): void {
+export function assertTestNotClosed(test: TestRecord, now: Date): void {
   if (isTestClosed(test, now)) {
     throw createTestClosedError(test);
   }

@@ -1,0 +1,68 @@
+import { MAX_REQUEST_BODY_BYTES, type Clock } from '@dry-run/domain';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { connectDatabase } from './database/connection';
+import { registerAuthentication } from './http/authentication';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { createLoggerOptions, type LogStream } from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { registerRateLimit } from './http/rateLimit';
+import type { Mailer } from './mail/smtpMailer';
+import { accountRoutes } from './routes/accountRoutes';
+import { healthRoutes } from './routes/healthRoutes';
+import { participationRoutes } from './routes/participationRoutes';
+import { ratingRoutes } from './routes/ratingRoutes';
+import { testRoutes } from './routes/testRoutes';
+
+const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
+
+export interface AppOptions {
+  databaseUrl: string;
+  authSecret: string;
+  mailer: Mailer;
+  clock: Clock;
+  trustProxy?: string;
+  /** Nothing is logged without it. */
+  logStream?: LogStream;
+}
+
+/** Builds the app without listening. Closing it closes its database pool and `options.mailer`. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { authSecret, clock, mailer } = options;
+  const app = Fastify({
+    bodyLimit: MAX_REQUEST_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    trustProxy: options.trustProxy ?? false,
+    logger: options.logStream ? createLoggerOptions(options.logStream) : false,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
+  const database = connectDatabase(options.databaseUrl, error => {
+    app.log.warn({ err: error }, 'database connection lost');
+  });
+  const context = { database, mailer, authSecret };
+  app.addHook('onClose', async () => {
+    mailer.close();
+    await database.$client.end();
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  registerAuthentication(app, database, clock);
+  await registerRateLimit(app);
+  await registerOpenApi(app);
+
+  for (const routes of [
+    healthRoutes,
+    accountRoutes,
+    testRoutes,
+    participationRoutes,
+    ratingRoutes,
+  ]) {
+    app.register(routes, context);
+  }
+  return app;
+}

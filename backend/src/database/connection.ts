@@ -1,0 +1,46 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+import { isDatabaseUnavailable } from './availability';
+
+const POOL_SIZE = 10;
+/** Below the app's 10-second timeout, so that the app learns the cause. */
+const DATABASE_TIMEOUT_MS = 8000;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+/** The database or a transaction. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+export function connectDatabase(
+  databaseUrl: string,
+  onConnectionError: (error: Error) => void
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
+    query_timeout: DATABASE_TIMEOUT_MS,
+  });
+  // An unhandled 'error' event ends the process. The pool's covers only its idle clients.
+  pool.on('error', onConnectionError);
+  pool.on('connect', client => client.on('error', onConnectionError));
+  return drizzle(pool);
+}
+
+/** Replaces `database.transaction`, which never releases its connection if BEGIN fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  runQueries: (transaction: Executor) => Promise<Result>
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    const result = await drizzle(client).transaction(runQueries);
+    client.release();
+    return result;
+  } catch (error) {
+    const shouldDiscardConnection = isDatabaseUnavailable(error);
+    client.release(shouldDiscardConnection);
+    throw error;
+  }
+}

@@ -1,0 +1,19 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies pending migrations in one transaction. Instances that start together take turns. */
+export async function applyMigrations(databaseUrl: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    // Ending the connection releases the lock.
+    await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    await client.end();
+  }
+}

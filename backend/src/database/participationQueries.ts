@@ -1,0 +1,136 @@
+import type {
+  AnswersByTaskId,
+  ParticipationOutcome,
+  ParticipationRecord,
+  Submission,
+  WithTasks,
+} from '@dry-run/domain';
+import { and, eq, getTableColumns, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Executor } from './connection';
+import { participations } from './tables';
+
+type ParticipationKey = Pick<ParticipationRecord, 'testId' | 'userId'>;
+type StoredParticipation = WithTasks<ParticipationRecord>;
+
+const { sequenceNumber, score, tasks, ...recordColumns } = getTableColumns(participations);
+const columnsWithTasks = { ...recordColumns, tasks };
+
+function matchKey({ testId, userId }: ParticipationKey): SQL | undefined {
+  return and(eq(participations.testId, testId), eq(participations.userId, userId));
+}
+
+export async function insertParticipation(
+  executor: Executor,
+  participation: StoredParticipation
+): Promise<void> {
+  await executor.insert(participations).values(participation);
+}
+
+export async function findParticipation(
+  executor: Executor,
+  key: ParticipationKey
+): Promise<ParticipationRecord | undefined> {
+  const [row] = await executor.select(recordColumns).from(participations).where(matchKey(key));
+  return row;
+}
+
+export async function findParticipationWithTasks(
+  executor: Executor,
+  key: ParticipationKey
+): Promise<StoredParticipation | undefined> {
+  const [row] = await executor.select(columnsWithTasks).from(participations).where(matchKey(key));
+  return row;
+}
+
+export async function findParticipationById(
+  executor: Executor,
+  testId: string,
+  participationId: string
+): Promise<StoredParticipation | undefined> {
+  const [row] = await executor
+    .select(columnsWithTasks)
+    .from(participations)
+    .where(and(eq(participations.testId, testId), eq(participations.id, participationId)));
+  return row;
+}
+
+/** Reads a participation and blocks its saves and submissions until the transaction ends. */
+export async function lockParticipation(
+  transaction: Executor,
+  key: ParticipationKey
+): Promise<StoredParticipation | undefined> {
+  const [row] = await transaction
+    .select(columnsWithTasks)
+    .from(participations)
+    .where(matchKey(key))
+    .for('no key update');
+  return row;
+}
+
+export function listParticipations(
+  executor: Executor,
+  testId: string
+): Promise<ParticipationRecord[]> {
+  return executor
+    .select(recordColumns)
+    .from(participations)
+    .where(eq(participations.testId, testId))
+    .orderBy(sequenceNumber);
+}
+
+export async function listDisplayNames(executor: Executor, testId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ displayName: participations.displayName })
+    .from(participations)
+    .where(eq(participations.testId, testId));
+  return rows.map(row => row.displayName);
+}
+
+export async function listOutcomesByTestId(
+  executor: Executor,
+  testIds: string[]
+): Promise<Map<string, ParticipationOutcome[]>> {
+  const rows = await executor
+    .select({ testId: participations.testId, startedAt: participations.startedAt, score })
+    .from(participations)
+    .where(inArray(participations.testId, testIds));
+  const outcomes = new Map<string, ParticipationOutcome[]>(testIds.map(testId => [testId, []]));
+  for (const row of rows) {
+    const submission = row.score === null ? null : { score: row.score };
+    outcomes.get(row.testId)?.push({ startedAt: row.startedAt, submission });
+  }
+  return outcomes;
+}
+
+/** Lists the participants who have saved answers but no submission. */
+export function listUngradedKeys(
+  executor: Executor,
+  testIds: string[]
+): Promise<ParticipationKey[]> {
+  const { testId, userId, submission, savedAnswers } = recordColumns;
+  return executor
+    .select({ testId, userId })
+    .from(participations)
+    .where(and(inArray(testId, testIds), isNull(submission), ne(savedAnswers, {})));
+}
+
+/** Merges `answers` into the saved ones atomically. Returns false if a submission got in first. */
+export async function mergeSavedAnswers(
+  executor: Executor,
+  participationId: string,
+  answers: AnswersByTaskId
+): Promise<boolean> {
+  const result = await executor
+    .update(participations)
+    .set({ savedAnswers: sql`${participations.savedAnswers} || ${JSON.stringify(answers)}::jsonb` })
+    .where(and(eq(participations.id, participationId), isNull(participations.submission)));
+  return result.rowCount === 1;
+}
+
+export async function storeSubmission(
+  transaction: Executor,
+  submission: Submission
+): Promise<void> {
+  await transaction.update(participations).set({ submission }).where(matchKey(submission));
+}

@@ -1,0 +1,89 @@
+import type { TestRecord, WithTasks } from '@dry-run/domain';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
+
+import type { Executor } from './connection';
+import { tests } from './tables';
+
+export type TestWithVariantKey = WithTasks<TestRecord> & { variantKey: string };
+
+const { sequenceNumber, tasks, variantKey, ...testRecordColumns } = getTableColumns(tests);
+
+/** Returns false, and inserts nothing, if another test has the join code. */
+export async function insertTest(
+  executor: Executor,
+  test: WithTasks<TestRecord>
+): Promise<boolean> {
+  const result = await executor
+    .insert(tests)
+    .values(test)
+    .onConflictDoNothing({ target: tests.joinCode });
+  return result.rowCount === 1;
+}
+
+export async function findTest(
+  executor: Executor,
+  testId: string
+): Promise<TestRecord | undefined> {
+  const [test] = await executor.select(testRecordColumns).from(tests).where(eq(tests.id, testId));
+  return test;
+}
+
+export async function findTestWithTasks(
+  executor: Executor,
+  testId: string
+): Promise<TestWithVariantKey | undefined> {
+  const [test] = await executor
+    .select({ ...testRecordColumns, tasks, variantKey })
+    .from(tests)
+    .where(eq(tests.id, testId));
+  return test;
+}
+
+export async function findTestByJoinCode(
+  executor: Executor,
+  joinCode: string
+): Promise<TestRecord | undefined> {
+  const [test] = await executor
+    .select(testRecordColumns)
+    .from(tests)
+    .where(eq(tests.joinCode, joinCode));
+  return test;
+}
+
+/** Reads a test and serializes the transactions that edit it or add a participant to it. */
+export async function lockTest(
+  transaction: Executor,
+  testId: string
+): Promise<WithTasks<TestRecord> | undefined> {
+  const [test] = await transaction
+    .select({ ...testRecordColumns, tasks })
+    .from(tests)
+    .where(eq(tests.id, testId))
+    .for('no key update');
+  return test;
+}
+
+export function listOwnedTests(executor: Executor, ownerId: string): Promise<TestRecord[]> {
+  return executor
+    .select(testRecordColumns)
+    .from(tests)
+    .where(eq(tests.ownerId, ownerId))
+    .orderBy(desc(sequenceNumber));
+}
+
+export function countOwnedTests(executor: Executor, ownerId: string): Promise<number> {
+  return executor.$count(tests, eq(tests.ownerId, ownerId));
+}
+
+export async function updateTestRow(
+  executor: Executor,
+  testId: string,
+  changes: Partial<WithTasks<TestRecord>>
+): Promise<void> {
+  await executor.update(tests).set(changes).where(eq(tests.id, testId));
+}
+
+/** Cascades to the test's participations. */
+export async function deleteTestRow(executor: Executor, testId: string): Promise<void> {
+  await executor.delete(tests).where(eq(tests.id, testId));
+}

@@ -1,0 +1,15 @@
+import type { DeriveSeed } from '@dry-run/domain';
+import { createHash, createHmac } from 'node:crypto';
+
+/** A token has 256 random bits, so its hash needs no key. */
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+export function hashWithKey(key: string, text: string): string {
+  return createHmac('sha256', key).update(text).digest('hex');
+}
+
+export function createSeedDeriver(variantKey: string): DeriveSeed {
+  return text => createHmac('sha256', variantKey).update(text).digest().readUInt32BE();
+}

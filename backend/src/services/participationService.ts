@@ -1,0 +1,62 @@
+import * as domain from '@dry-run/domain';
+import type { Caller, TestRecord } from '@dry-run/domain';
+
+import { runTransaction, type Database, type Executor } from '../database/connection';
+import * as queries from '../database/participationQueries';
+import { findTest } from '../database/testQueries';
+import { gradeClosedParticipation } from './closingService';
+
+async function getPublishedTest(executor: Executor, testId: string): Promise<TestRecord> {
+  const test = await findTest(executor, testId);
+  domain.assertPublishedTest(test);
+  return test;
+}
+
+export async function getParticipation(
+  database: Database,
+  { userId, now }: Caller,
+  testId: string
+): Promise<domain.Participation> {
+  const test = await getPublishedTest(database, testId);
+  if (domain.isTestClosed(test, now)) {
+    await gradeClosedParticipation(database, test, userId, now);
+  }
+  const participation = await queries.findParticipationWithTasks(database, { testId, userId });
+  domain.assertJoined(participation);
+  return domain.toParticipation(test, participation, now);
+}
+
+export async function saveAnswers(
+  database: Database,
+  caller: Caller,
+  testId: string,
+  answers: domain.TaskAnswer[]
+): Promise<domain.RemainingTime> {
+  const { userId, now } = caller;
+  const test = await getPublishedTest(database, testId);
+  const participation = await queries.findParticipation(database, { testId, userId });
+  domain.assertJoined(participation);
+  domain.assertCanSaveAnswers(test, participation, answers, now);
+  const changes = domain.mergeAnswers({}, answers);
+  if (!(await queries.mergeSavedAnswers(database, participation.id, changes))) {
+    // The row was submitted, graded or deleted since it was read. A second read gives the refusal.
+    return saveAnswers(database, caller, testId, answers);
+  }
+  return { remainingSec: domain.calculateRemainingSec(test, participation.startedAt, now) };
+}
+
+export async function submitTest(
+  database: Database,
+  { userId, now }: Caller,
+  testId: string,
+  request: domain.SubmissionRequest
+): Promise<domain.SubmissionReceipt> {
+  const test = await getPublishedTest(database, testId);
+  return runTransaction(database, async transaction => {
+    const participation = await queries.lockParticipation(transaction, { testId, userId });
+    domain.assertJoined(participation);
+    const submission = domain.acceptSubmission(test, participation, request, now);
+    await queries.storeSubmission(transaction, submission);
+    return domain.toSubmissionReceipt(test, { ...participation, submission }, now);
+  });
+}

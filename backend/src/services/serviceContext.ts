@@ -1,0 +1,8 @@
+import type { Database } from '../database/connection';
+import type { Mailer } from '../mail/smtpMailer';
+
+export interface ServiceContext {
+  database: Database;
+  mailer: Mailer;
+  authSecret: string;
+}

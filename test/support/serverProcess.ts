@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const SERVER_PATH = fileURLToPath(new URL('../../backend/src/server.ts', import.meta.url));
+
+/** Starts the release server in its own process, on a free port. */
+export async function startServerProcess(databaseUrl: string, smtpUrl: string) {
+  const child = spawn(process.execPath, ['--import', 'tsx', SERVER_PATH], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: {
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: 'no-reply@example.com',
+      AUTH_SECRET: 'a secret that only the tests ever use',
+      PORT: '0',
+    },
+  });
+  const exit = once(child, 'exit');
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      const address = /listening at (http:[^"]+)/.exec(line)?.[1];
+      if (address) {
+        resolve(address);
+      }
+    });
+    child.once('exit', exitCode => reject(new Error(`The server exited with code ${exitCode}`)));
+  });
+
+  return {
+    url,
+    pid: child.pid,
+    /** Sends SIGTERM and returns the exit code. */
+    async stop() {
+      child.kill('SIGTERM');
+      const [exitCode] = await exit;
+      return exitCode;
+    },
+  };
+}
