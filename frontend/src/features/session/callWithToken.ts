@@ -4,7 +4,7 @@ import { expireToken, sessionStore } from './sessionStore';
 
 /**
  * Calls `sendRequest` with the token of `ownerId`, and never with another account's. Rejects with
- * UNAUTHORIZED if that owner is not signed in, and expires a token that the server refuses.
+ * UNAUTHENTICATED if that owner is not signed in, and expires a token that the server refuses.
  */
 export async function callWithToken<Response>(
   ownerId: string,
@@ -12,12 +12,12 @@ export async function callWithToken<Response>(
 ): Promise<Response> {
   const { account, token } = sessionStore.getState();
   if (token === null || account?.userId !== ownerId) {
-    throw new ApiError('UNAUTHORIZED', `ownerId "${ownerId}" has no token`);
+    throw new ApiError('UNAUTHENTICATED', `ownerId "${ownerId}" has no token`);
   }
   try {
     return await sendRequest(token);
   } catch (error) {
-    if (hasErrorCode(error, 'UNAUTHORIZED')) {
+    if (hasErrorCode(error, 'UNAUTHENTICATED')) {
       expireToken(token);
     }
     throw error;

@@ -2,6 +2,7 @@ import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/ui';
+import { describeErrorCode } from '../../session/describeError';
 
 interface UnavailableTopicsNoticeProps {
   selectedTopics: readonly TopicId[];
@@ -17,12 +18,7 @@ export function UnavailableTopicsNotice({
     return null;
   }
   if (unavailableTopics.length === selectedTopics.length) {
-    return (
-      <Notice
-        title="Pascal tasks are not yet available for these topics"
-        message="Pick another topic or add a language."
-      />
-    );
+    return <Notice {...describeErrorCode('NO_MATCHING_TEMPLATE')} />;
   }
   const topicNames = unavailableTopics.map(topic => TOPIC_NAMES[topic]).join(', ');
   return (
