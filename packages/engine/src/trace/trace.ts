@@ -30,6 +30,7 @@ export interface LineRange {
  * | `jump`       | `break`          | null    |
  *
  * A `call` step is on the caller's line, and already has the new frame and its variables.
+ * In C++ and Java, each test of a `for` header is a `condition` step that also sets the counter.
  */
 export type TraceStepKind =
   | 'assignment'

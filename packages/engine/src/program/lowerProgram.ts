@@ -1,0 +1,38 @@
+import type { Lang } from '../task';
+import { getAssignedExpression, getLoopCondition, getLoopUpdate } from './expressions';
+import { mapProgram } from './mapProgram';
+import { ProgramError } from './programError';
+import { hasJump } from './traversal';
+import type { Program, Statement, StatementOf } from './tree';
+
+function lowerAssignment(assignment: StatementOf<'assignment'>): Statement {
+  return { ...assignment, operator: null, value: getAssignedExpression(assignment) };
+}
+
+function lowerSteppedLoop(loop: StatementOf<'for'>): Statement[] {
+  if (hasJump(loop.body, 'continue')) {
+    throw new ProgramError(
+      `loop "${loop.counter}" has step ${loop.step}, so continue would skip its update in Pascal`
+    );
+  }
+  const update = lowerAssignment(getLoopUpdate(loop));
+  return [
+    { kind: 'declaration', name: loop.counter, value: loop.start },
+    { kind: 'while', condition: getLoopCondition(loop), body: [...loop.body, update] },
+  ];
+}
+
+function lowerForPascal(statement: Statement): Statement | Statement[] {
+  if (statement.kind === 'for' && Math.abs(statement.step) !== 1) {
+    return lowerSteppedLoop(statement);
+  }
+  return statement.kind === 'assignment' ? lowerAssignment(statement) : statement;
+}
+
+/**
+ * Replaces what `lang` cannot express: Pascal has no `+=`, and its `for` steps only by one. The
+ * evaluator runs the result, so traces and explanations match the listing.
+ */
+export function lowerProgram(program: Program, lang: Lang): Program {
+  return lang === 'pas' ? mapProgram(program, { mapStatement: lowerForPascal }) : program;
+}

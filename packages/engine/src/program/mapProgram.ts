@@ -1,0 +1,127 @@
+import { ProgramError } from './programError';
+import type { Expression, FunctionDefinition, Program, Statement } from './tree';
+
+/** Each callback receives a node whose children are already mapped, then the original node. */
+export interface ProgramMapper {
+  /** Also receives assignment targets and procedure calls, which must remain such. */
+  mapExpression?: (expression: Expression, original: Expression) => Expression;
+  /** An array replaces the statement with any number of statements. */
+  mapStatement?: (statement: Statement, original: Statement) => Statement | Statement[];
+  mapBlock?: (block: Statement[], original: Statement[]) => Statement[];
+}
+
+type Transform = (expression: Expression) => Expression;
+
+/** Returns `expression` with `transform` applied to its direct operands. */
+export function mapOperands(expression: Expression, transform: Transform): Expression {
+  switch (expression.kind) {
+    case 'variable':
+    case 'literal':
+    case 'length':
+      return expression;
+    case 'binary':
+      return {
+        ...expression,
+        left: transform(expression.left),
+        right: transform(expression.right),
+      };
+    case 'element':
+      return { ...expression, indexes: expression.indexes.map(transform) };
+    case 'unary':
+      return { ...expression, operand: transform(expression.operand) };
+    case 'builtin':
+    case 'call':
+      return { ...expression, args: expression.args.map(transform) };
+  }
+}
+
+function mapRootExpressions(statement: Statement, transform: Transform): Statement {
+  switch (statement.kind) {
+    case 'declaration':
+    case 'return':
+      return statement.value === null
+        ? statement
+        : { ...statement, value: transform(statement.value) };
+    case 'assignment': {
+      const target = transform(statement.target);
+      if (target.kind !== 'variable' && target.kind !== 'element') {
+        throw new ProgramError(`mapExpression turned an assignment target into a ${target.kind}`);
+      }
+      return { ...statement, target, value: transform(statement.value) };
+    }
+    case 'output':
+      return { ...statement, values: statement.values.map(transform) };
+    case 'branch':
+    case 'while':
+      return { ...statement, condition: transform(statement.condition) };
+    case 'for':
+      return { ...statement, start: transform(statement.start), bound: transform(statement.bound) };
+    case 'procedure-call': {
+      const call = transform(statement.call);
+      if (call.kind !== 'call') {
+        throw new ProgramError(`mapExpression turned a procedure call into a ${call.kind}`);
+      }
+      return { ...statement, call };
+    }
+    case 'array-declaration':
+    case 'input':
+    case 'break':
+    case 'continue':
+      return statement;
+  }
+}
+
+function mapNestedBlocks(
+  statement: Statement,
+  transform: (block: Statement[]) => Statement[]
+): Statement {
+  if (statement.kind === 'branch') {
+    return {
+      ...statement,
+      thenBody: transform(statement.thenBody),
+      elseBody: transform(statement.elseBody),
+    };
+  }
+  return 'body' in statement ? { ...statement, body: transform(statement.body) } : statement;
+}
+
+/**
+ * Rewrites the functions and the main program bottom-up, leaving `program` unchanged. The result
+ * keeps the original's types and is not checked again; a new variable counts as an integer.
+ */
+export function mapProgram(
+  program: Program,
+  { mapExpression, mapStatement, mapBlock }: ProgramMapper
+): Program {
+  function rewriteExpression(original: Expression): Expression {
+    return mapExpression?.(mapOperands(original, rewriteExpression), original) ?? original;
+  }
+  function rewriteStatement(original: Statement): Statement | Statement[] {
+    const header = mapExpression ? mapRootExpressions(original, rewriteExpression) : original;
+    const statement = mapNestedBlocks(header, rewriteBlock);
+    return mapStatement?.(statement, original) ?? statement;
+  }
+  function rewriteBlock(original: Statement[]): Statement[] {
+    const block = original.flatMap(rewriteStatement);
+    return mapBlock?.(block, original) ?? block;
+  }
+  function rewriteFunction(definition: FunctionDefinition): FunctionDefinition {
+    return { ...definition, body: rewriteBlock(definition.body) };
+  }
+  return {
+    ...program,
+    functions: program.functions.map(rewriteFunction),
+    main: rewriteFunction(program.main),
+  };
+}
+
+/** Returns `program` with `replacement` in place of `target`, one of its own statements. */
+export function replaceStatement(
+  program: Program,
+  target: Statement,
+  replacement: Statement | Statement[]
+): Program {
+  return mapProgram(program, {
+    mapStatement: (statement, original) => (original === target ? replacement : statement),
+  });
+}

@@ -1,0 +1,24 @@
+import { flattenBlock, listFunctions } from '../program/traversal';
+import type { Expression, Program, StatementOf, ValueType } from '../program/tree';
+import { getExpressionType, getScope } from '../program/valueTypes';
+
+interface PrintedValue {
+  statement: StatementOf<'output'>;
+  expression: Expression;
+  type: ValueType;
+}
+
+/** Returns every value that `program` can print, whether or not a run reaches it. */
+export function listPrintedValues(program: Program): PrintedValue[] {
+  return listFunctions(program).flatMap(({ name, body }) => {
+    const scope = getScope(program, name);
+    const outputs = flattenBlock(body).filter(statement => statement.kind === 'output');
+    return outputs.flatMap(statement =>
+      statement.values.map(expression => ({
+        statement,
+        expression,
+        type: getExpressionType(expression, scope),
+      }))
+    );
+  });
+}

@@ -1,0 +1,7 @@
+/** Everything that a template file imports. */
+export * from '../program/builders';
+export * from '../program/compositeBuilders';
+export { ALL_LANGUAGES } from '../task';
+export { defineTemplate } from './defineTemplate';
+
+export const LANGUAGES_WITHOUT_PASCAL = ['py', 'cpp', 'java'] as const;

@@ -1,0 +1,120 @@
+import { readArray, type Machine, type Write } from '../evaluator/machine';
+import { getCellIndex, splitRows, type ArrayValue, type Value } from '../evaluator/values';
+import type { Syntax } from '../printers/syntax';
+import type { ValueType } from '../program/tree';
+import { getVariableType } from '../program/valueTypes';
+import { printValue } from './stepText';
+import type { TraceCell, TraceVariable } from './trace';
+
+/** What one step did with one variable. */
+interface Access {
+  write: Write | null;
+  readIndexes: number[];
+}
+
+function listReadIndexes(name: string, machine: Machine): number[] {
+  const cellIndexes: number[] = [];
+  const values = machine.frame.expressionValues;
+  values?.forEach((_value, expression) => {
+    if (expression.kind === 'element' && expression.name === name) {
+      const indexes = expression.indexes.map(index => Number(values.get(index)));
+      cellIndexes.push(getCellIndex(name, readArray(name, machine), indexes));
+    }
+  });
+  return cellIndexes;
+}
+
+function describeArray(
+  name: string,
+  array: ArrayValue,
+  { write, readIndexes }: Access
+): TraceVariable {
+  const replacedValue =
+    typeof write?.previousValue === 'number' ? String(write.previousValue) : null;
+  const cells = array.cells.map((cell, index): TraceCell => {
+    const isWritten = index === write?.cellIndex;
+    return {
+      value: String(cell ?? 0),
+      isRead: readIndexes.includes(index),
+      isWritten,
+      previousValue: isWritten ? replacedValue : null,
+    };
+  });
+  const isChanged = write !== null;
+  return array.shape.length === 1
+    ? { kind: 'array', name, cells, isChanged }
+    : { kind: 'matrix', name, rows: splitRows(cells, array.shape[1]), isChanged };
+}
+
+/** Describes the variables after each step of one run, reusing those that a step did not touch. */
+export class VariableSnapshots {
+  private readonly syntax: Syntax;
+  private readonly cache = new Map<string, { value: Value; variable: TraceVariable }>();
+  private cachedFrame: Machine['frame'] | null = null;
+
+  constructor(syntax: Syntax) {
+    this.syntax = syntax;
+  }
+
+  captureVariables(write: Write | undefined, machine: Machine): TraceVariable[] {
+    const { frame, globals } = machine;
+    if (frame !== this.cachedFrame) {
+      this.cache.clear();
+      this.cachedFrame = frame;
+    }
+    // A cell write is visible under every name of its array.
+    const writtenArray = write && write.cellIndex !== null ? readArray(write.name, machine) : null;
+    const variables: TraceVariable[] = [];
+    const captureVariable = (value: Value, name: string): void => {
+      const ownWrite = write && (write.name === name || value === writtenArray) ? write : null;
+      const readIndexes = typeof value === 'object' ? listReadIndexes(name, machine) : [];
+      variables.push(this.getSnapshot(name, value, { write: ownWrite, readIndexes }, machine));
+    };
+    globals.forEach((value, name) => {
+      if (!frame.scope.variables.has(name)) {
+        captureVariable(value, name);
+      }
+    });
+    frame.variables.forEach(captureVariable);
+    return variables;
+  }
+
+  private getSnapshot(
+    name: string,
+    value: Value,
+    access: Access,
+    { frame }: Machine
+  ): TraceVariable {
+    const isAccessed = access.write !== null || access.readIndexes.length > 0;
+    const cached = this.cache.get(name);
+    if (!isAccessed && cached?.value === value) {
+      return cached.variable;
+    }
+    const variable = this.describeVariable(name, value, getVariableType(name, frame.scope), access);
+    if (isAccessed) {
+      this.cache.delete(name);
+    } else {
+      this.cache.set(name, { value, variable });
+    }
+    return variable;
+  }
+
+  private describeVariable(
+    name: string,
+    value: Value,
+    type: ValueType,
+    access: Access
+  ): TraceVariable {
+    if (typeof value === 'object') {
+      return describeArray(name, value, access);
+    }
+    const previousValue = access.write?.previousValue ?? null;
+    return {
+      kind: 'scalar',
+      name,
+      value: printValue(value, type, this.syntax),
+      isChanged: access.write !== null,
+      previousValue: previousValue === null ? null : printValue(previousValue, type, this.syntax),
+    };
+  }
+}
