@@ -42,6 +42,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     app.log.warn({ err: error }, 'database connection lost');
   });
   const context = { database, mailer, authSecret };
+  app.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise delay the exit by the keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
     mailer.close();
     await database.$client.end();

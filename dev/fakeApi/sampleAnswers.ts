@@ -1,25 +1,15 @@
-import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/engine';
+import { MAX_ANSWER_LENGTH } from '@dry-run/domain';
+import { listMisconceptionAnswers, type GeneratedTask } from '@dry-run/engine';
 
 import { hashText } from './fakeRandom';
 
-const NUMERIC_OFFSETS = [1, -1, 2, -2];
-
-/** Returns the options of a choice task, or else near misses of the expected answer. */
-function listCandidateAnswers({ options, expected }: GeneratedTask): string[] {
-  if (options) {
-    return options;
-  }
-  const values = expected.trim().split(/\s+/);
-  const offsetAnswers = NUMERIC_OFFSETS.map(offset =>
-    expected.replace(/-?\d+/, digits => String(Number(digits) + offset))
-  );
-  return [...offsetAnswers, values.slice(0, -1).join(' '), [...values].reverse().join(' ')];
-}
-
-/** Returns a wrong answer, one that a misconception explains if a candidate has one. */
+/** Returns a wrong answer that a student could enter, from a misconception where one applies. */
 export function createWrongAnswer(task: GeneratedTask): string {
-  const wrongAnswers = listCandidateAnswers(task).filter(answer => !isAnswerCorrect(task, answer));
-  return wrongAnswers.find(answer => diagnoseAnswer(task, answer)) ?? wrongAnswers[0] ?? '';
+  const wrongOptions = task.options?.filter(option => option !== task.expected);
+  const misreadAnswer = listMisconceptionAnswers(task).find(
+    ({ answer }) => wrongOptions?.includes(answer) ?? answer.length <= MAX_ANSWER_LENGTH
+  );
+  return misreadAnswer?.answer ?? wrongOptions?.[0] ?? '';
 }
 
 /** Errors grow with `studentNumber`, and most of the class fails tasks 5 and 11. */

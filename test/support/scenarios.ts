@@ -14,6 +14,10 @@ export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
 }
 
+export function createWrongCode(signInCode: string) {
+  return signInCode === '000000' ? '000001' : '000000';
+}
+
 export function createSubmissionRequest(overrides: Partial<SubmissionRequest> = {}) {
   return { attemptId: randomUUID(), durationSec: 0, answers: [], ...overrides };
 }

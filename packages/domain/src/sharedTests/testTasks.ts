@@ -11,7 +11,7 @@ import type { TestRecord, WithTasks } from './records';
 /** Returns an unsigned 32-bit hash of `text`. The backend's is keyed with a secret. */
 export type DeriveSeed = (text: string) => number;
 
-/** Task IDs are positions, because the engine's IDs name the template and the seed. */
+/** A task's ID is its position: it reveals nothing, and can be validated without the tasks. */
 function formatTaskId(index: number): string {
   return `task-${index + 1}`;
 }
