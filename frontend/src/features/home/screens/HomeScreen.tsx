@@ -5,6 +5,8 @@ import logo from '../../../../assets/images/logo.png';
 import { SPACING } from '../../../../constants/layout';
 import { QueryContent, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
 import { useHistoryQuery } from '../../attempts/hooks/useHistoryQuery';
+import { AccountButton } from '../../auth/components/AccountButton';
+import { JoinTestCard } from '../../participation/components/JoinTestCard';
 import { StreakBadge } from '../../progress/components/StreakBadge';
 import { ContinuePracticeCard } from '../components/ContinuePracticeCard';
 import { FirstLaunchCard } from '../components/FirstLaunchCard';
@@ -19,7 +21,12 @@ export function HomeScreen(): ReactElement {
       <ScreenHeader
         title="Dry Run"
         leading={<Image aria-hidden source={logo} style={styles.logo} />}
-        trailing={<StreakBadge isInHeader />}
+        trailing={
+          <>
+            <StreakBadge isInHeader />
+            <AccountButton />
+          </>
+        }
       />
       <ScreenBody>
         <QueryContent
@@ -31,6 +38,7 @@ export function HomeScreen(): ReactElement {
             <>
               <RatingCard ratings={ratings} />
               {unfinishedPractice && <ContinuePracticeCard {...unfinishedPractice} />}
+              <JoinTestCard />
               {hasHistory ? (
                 <WorkOnNext ratings={ratings} mistakenTemplateIds={mistakenTemplateIds} />
               ) : (

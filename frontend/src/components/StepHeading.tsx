@@ -1,0 +1,24 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { Column, Text } from './ui';
+
+/** Opens a screen that asks for one thing. `children` is the sentence under the title. */
+export function StepHeading({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <Column gap="sm" style={styles.heading}>
+      <Text role="heading" variant="display">
+        {title}
+      </Text>
+      <Text color="secondaryText">{children}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

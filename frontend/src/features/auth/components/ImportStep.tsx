@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { StepHeading } from '../../../components/StepHeading';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  ScreenBody,
+  ScreenFooter,
+  StorageErrorNotice,
+  Text,
+} from '../../../components/ui';
+import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
+import { importLocalProgress } from '../../rating/ownerProgress';
+
+interface ImportStepProps {
+  email: string;
+  onDone: () => void;
+}
+
+export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
+  const progressImport = useHistoryMutation(importLocalProgress);
+  return (
+    <>
+      <ScreenBody>
+        <StepHeading title="You’re signed in">
+          Your account is <Text font="semibold">{email}</Text>.
+        </StepHeading>
+        <EmptyState
+          icon="upload-cloud"
+          title="Add this phone’s practice to your account?"
+          message="It will count toward your rating. If it is someone else’s, keep it separate: it comes back when you sign out."
+        />
+        {progressImport.isError && <StorageErrorNotice title="The practice was not added" />}
+      </ScreenBody>
+      <ScreenFooter>
+        <ButtonRow>
+          <Button
+            label="Keep separate"
+            variant="secondary"
+            isDisabled={progressImport.isPending}
+            onPress={onDone}
+          />
+          <Button
+            label="Add to account"
+            isLoading={progressImport.isPending}
+            onPress={() => progressImport.mutate(undefined, { onSuccess: onDone })}
+          />
+        </ButtonRow>
+      </ScreenFooter>
+    </>
+  );
+}
