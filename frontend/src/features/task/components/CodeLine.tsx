@@ -6,10 +6,9 @@ import type { ColorName } from '../../../../constants/colors';
 import { SPACING } from '../../../../constants/layout';
 import { FONTS } from '../../../../constants/typography';
 import { Text, useThemeColors } from '../../../components/ui';
+import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
 import { describeLine } from '../describeLine';
 import { tokenizeLine, type TokenKind } from '../tokenizeLine';
-
-const LINE_HEIGHT_RATIO = 1.55;
 
 const TOKEN_COLORS: Record<TokenKind, ColorName> = {
   keyword: 'syntaxKeyword',
@@ -38,23 +37,18 @@ export const CodeLine = memo(function CodeLine({
 }: CodeLineProps): ReactElement {
   const colors = useThemeColors();
   const { fontScale } = useWindowDimensions();
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
-  const gutterStyle = { width: 1.2 * fontSize * fontScale, fontSize: 0.8 * fontSize, lineHeight };
   return (
     <View
       accessible
       role="listitem"
-      aria-label={describeLine(line, lineNumber, lang)}
+      aria-label={describeLine(line, lineNumber, lang) + (isHighlighted ? ', current line' : '')}
       style={[
         styles.line,
-        { borderColor: colors.transparent },
-        isHighlighted && { borderColor: colors.accent, backgroundColor: colors.accentTint },
+        { height: getCodeLineHeight(fontSize, fontScale) },
+        isHighlighted && { backgroundColor: colors.accentTint },
       ]}
     >
-      <Text font="code" color="secondaryText" style={[styles.gutter, gutterStyle]}>
-        {lineNumber}
-      </Text>
-      <Text font="code" style={{ fontSize, lineHeight }}>
+      <Text font="code" style={{ fontSize, lineHeight: getCodeLineHeight(fontSize) }}>
         {tokenizeLine(line, lang).map(({ kind, text }, index) => (
           <NativeText
             key={index}
@@ -68,14 +62,43 @@ export const CodeLine = memo(function CodeLine({
   );
 });
 
+type LineNumberProps = Omit<CodeLineProps, 'line' | 'lang'>;
+
+/** The gutter cell of a CodeLine, with the same height. */
+export const LineNumber = memo(function LineNumber({
+  lineNumber,
+  fontSize,
+  isHighlighted = false,
+}: LineNumberProps): ReactElement {
+  const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
+  const textStyle = {
+    minWidth: getCodeWidth(2, fontSize * fontScale),
+    fontSize: 0.8 * fontSize,
+    lineHeight: getCodeLineHeight(fontSize),
+  };
+  return (
+    <View
+      style={[
+        styles.gutter,
+        { height: getCodeLineHeight(fontSize, fontScale), borderColor: colors.transparent },
+        isHighlighted && { borderColor: colors.accent, backgroundColor: colors.accentTint },
+      ]}
+    >
+      <Text
+        font={isHighlighted ? 'codeBold' : 'code'}
+        color={isHighlighted ? 'accent' : 'secondaryText'}
+        style={[styles.lineNumber, textStyle]}
+      >
+        {lineNumber}
+      </Text>
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingLeft: SPACING.sm,
-    paddingRight: SPACING.md,
-    borderLeftWidth: 3,
-  },
-  gutter: { textAlign: 'right' },
+  line: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
   keyword: { fontFamily: FONTS.codeBold },
+  gutter: { paddingLeft: SPACING.xs, paddingRight: SPACING.sm, borderLeftWidth: 3 },
+  lineNumber: { textAlign: 'right' },
 });

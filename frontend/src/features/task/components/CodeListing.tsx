@@ -1,12 +1,20 @@
-import { LANGUAGE_NAMES, type Lang } from '@dry-run/engine';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { LANGUAGE_NAMES, type Lang, type LineRange } from '@dry-run/engine';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
+import { AutoScrollView } from '../../../components/AutoScrollView';
+import type { ContentRange } from '../../../components/scrollOffset';
 import { Column, Row, Text, useThemeColors, WindowDots } from '../../../components/ui';
-import { CodeLine } from './CodeLine';
+import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
+import { includesLine } from '../includesLine';
+import { CodeLine, LineNumber } from './CodeLine';
 import { CopyCodeButton } from './CopyCodeButton';
+
+const TITLE_BAR_HEIGHT = MIN_TOUCH_SIZE;
+const VERTICAL_PADDING = 10;
+const CONTEXT_LINE_COUNT = 2;
 
 interface CodeListingProps {
   code: string;
@@ -14,54 +22,125 @@ interface CodeListingProps {
   fontSize: number;
   /** What Copy gives. Without it, Copy is hidden. */
   runnableSource?: string;
+  /** Marked, and scrolled into view whenever they change. */
+  highlightedLines?: LineRange;
+  /** A taller listing scrolls vertically. */
+  maxHeight?: number;
 }
 
-/** An editor window whose lines scroll sideways and never wrap. */
-export function CodeListing({
-  code,
+function getVerticalRange({ first, last }: LineRange, lineHeight: number): ContentRange {
+  const firstLineTop = TITLE_BAR_HEIGHT + VERTICAL_PADDING;
+  return {
+    start: firstLineTop + (first - 1) * lineHeight,
+    end: firstLineTop + last * lineHeight,
+    margin: Math.max(CONTEXT_LINE_COUNT * lineHeight, firstLineTop),
+  };
+}
+
+function getHorizontalRange(
+  { first, last }: LineRange,
+  lines: readonly string[],
+  fontSize: number
+): ContentRange {
+  const rangeLines = lines.slice(first - 1, last);
+  const startColumn = Math.min(...rangeLines.map(line => line.search(/\S/)));
+  const endColumn = Math.max(...rangeLines.map(line => line.length));
+  return {
+    start: getCodeWidth(startColumn, fontSize),
+    end: getCodeWidth(endColumn, fontSize) + SPACING.md,
+    margin: 0,
+  };
+}
+
+const TitleBar = memo(function TitleBar({
   lang,
-  fontSize,
   runnableSource,
-}: CodeListingProps): ReactElement {
+}: Pick<CodeListingProps, 'lang' | 'runnableSource'>): ReactElement {
   const colors = useThemeColors();
   return (
-    <View style={[styles.window, { borderColor: colors.border, backgroundColor: colors.listing }]}>
-      <Row gap="md" style={[styles.titleBar, { backgroundColor: colors.listingTitleBar }]}>
-        <WindowDots />
-        <Column isFlexible>
-          <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
-            {LANGUAGE_NAMES[lang]}
-          </Text>
-        </Column>
-        {runnableSource !== undefined && (
-          <CopyCodeButton runnableSource={runnableSource} lang={lang} />
-        )}
-      </Row>
-      <ScrollView
+    <Row gap="md" style={[styles.titleBar, { backgroundColor: colors.listingTitleBar }]}>
+      <WindowDots />
+      <Column isFlexible>
+        <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
+          {LANGUAGE_NAMES[lang]}
+        </Text>
+      </Column>
+      {runnableSource !== undefined && (
+        <CopyCodeButton runnableSource={runnableSource} lang={lang} />
+      )}
+    </Row>
+  );
+});
+
+function NumberedLines({ code, lang, fontSize, highlightedLines }: CodeListingProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lines = code.split('\n');
+  const rows = lines.map((line, index) => ({
+    line,
+    lineNumber: index + 1,
+    fontSize,
+    isHighlighted: highlightedLines !== undefined && includesLine(highlightedLines, index + 1),
+  }));
+  return (
+    <View style={styles.numberedLines}>
+      <View aria-hidden style={styles.gutter}>
+        {rows.map(row => (
+          <LineNumber key={row.lineNumber} {...row} />
+        ))}
+      </View>
+      <AutoScrollView
         horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
+        visibleRange={
+          highlightedLines && getHorizontalRange(highlightedLines, lines, fontSize * fontScale)
+        }
         contentContainerStyle={styles.scrollContent}
       >
         <View role="list" aria-label={`${LANGUAGE_NAMES[lang]} listing`} style={styles.lines}>
-          {code.split('\n').map((line, index) => (
-            <CodeLine
-              key={index}
-              line={line}
-              lineNumber={index + 1}
-              lang={lang}
-              fontSize={fontSize}
-            />
+          {rows.map(row => (
+            <CodeLine key={row.lineNumber} {...row} lang={lang} />
           ))}
         </View>
-      </ScrollView>
+      </AutoScrollView>
+    </View>
+  );
+}
+
+/** An editor window whose lines scroll sideways beside their numbers, and never wrap. */
+export function CodeListing(props: CodeListingProps): ReactElement {
+  const { lang, fontSize, runnableSource, highlightedLines, maxHeight } = props;
+  const colors = useThemeColors();
+  const lineHeight = getCodeLineHeight(fontSize, useWindowDimensions().fontScale);
+  const content = (
+    <>
+      <TitleBar lang={lang} runnableSource={runnableSource} />
+      <NumberedLines {...props} />
+    </>
+  );
+  return (
+    <View
+      style={[
+        styles.window,
+        { maxHeight, borderColor: colors.border, backgroundColor: colors.listing },
+      ]}
+    >
+      {maxHeight === undefined ? (
+        content
+      ) : (
+        <AutoScrollView
+          visibleRange={highlightedLines && getVerticalRange(highlightedLines, lineHeight)}
+        >
+          {content}
+        </AutoScrollView>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.button },
-  titleBar: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.md },
+  titleBar: { height: TITLE_BAR_HEIGHT, paddingLeft: SPACING.md },
+  numberedLines: { flexDirection: 'row' },
+  gutter: { paddingVertical: VERTICAL_PADDING },
   scrollContent: { flexGrow: 1 },
-  lines: { flexGrow: 1, paddingVertical: 10 },
+  lines: { flexGrow: 1, paddingVertical: VERTICAL_PADDING },
 });

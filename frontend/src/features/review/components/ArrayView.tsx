@@ -1,0 +1,127 @@
+import type { TraceArray, TraceCell, TraceMatrix } from '@dry-run/engine';
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../../../../constants/layout';
+import { TEXT_VARIANTS } from '../../../../constants/typography';
+import { Row, Text } from '../../../components/ui';
+import { getCodeWidth } from '../../task/codeMetrics';
+import { describeVariable } from '../describeVariable';
+import { ArrayCell, getCellAccess } from './ArrayCell';
+
+const CELL_GAP = 3;
+const MIN_VALUE_LENGTH = 2;
+
+export function listCells(variable: TraceArray | TraceMatrix): TraceCell[] {
+  return variable.kind === 'array' ? variable.cells : variable.rows.flat();
+}
+
+const IndexLabel = memo(function IndexLabel(props: { index: number; width: number }): ReactElement {
+  return (
+    <Text
+      variant="badge"
+      font="code"
+      color="secondaryText"
+      isCentered
+      style={{ width: props.width }}
+    >
+      {props.index}
+    </Text>
+  );
+});
+
+interface CellLayout {
+  cellWidth: number;
+  nameWidth: number;
+}
+
+function NameLabel({ name, width }: { name: string; width: number }): ReactElement {
+  return (
+    <Text variant="small" font="codeBold" isCentered style={{ width }}>
+      {name}
+    </Text>
+  );
+}
+
+function ArrayCells({ name, cells, cellWidth, nameWidth }: TraceArray & CellLayout): ReactElement {
+  return (
+    <Row style={styles.array}>
+      <View style={styles.arrayName}>
+        <NameLabel name={name} width={nameWidth} />
+      </View>
+      <Row canWrap style={styles.wrappingCells}>
+        {cells.map((cell, index) => (
+          <View key={index}>
+            <IndexLabel index={index} width={cellWidth} />
+            <ArrayCell value={cell.value} access={getCellAccess(cell)} width={cellWidth} />
+          </View>
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+function MatrixGrid({ name, rows, cellWidth, nameWidth }: TraceMatrix & CellLayout): ReactElement {
+  return (
+    <ScrollView horizontal alwaysBounceHorizontal={false}>
+      <View style={styles.cells}>
+        <Row style={styles.cells}>
+          <NameLabel name={name} width={nameWidth} />
+          {rows[0]?.map((_cell, index) => (
+            <IndexLabel key={index} index={index} width={cellWidth} />
+          ))}
+        </Row>
+        {rows.map((cells, rowIndex) => (
+          <Row key={rowIndex} style={styles.cells}>
+            <IndexLabel index={rowIndex} width={nameWidth} />
+            {cells.map((cell, index) => (
+              <ArrayCell
+                key={index}
+                value={cell.value}
+                access={getCellAccess(cell)}
+                width={cellWidth}
+              />
+            ))}
+          </Row>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+interface ArrayViewProps {
+  variable: TraceArray | TraceMatrix;
+}
+
+/** An array as indexed cells, or a matrix as a grid. */
+export const ArrayView = memo(function ArrayView({ variable }: ArrayViewProps): ReactElement {
+  const fontSize = TEXT_VARIANTS.small.fontSize * useWindowDimensions().fontScale;
+  const valueLengths = listCells(variable).map(cell => cell.value.length);
+  const layout: CellLayout = {
+    cellWidth: getCodeWidth(Math.max(MIN_VALUE_LENGTH, ...valueLengths), fontSize) + 15,
+    nameWidth: getCodeWidth(variable.name.length, fontSize) + SPACING.xs,
+  };
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={describeVariable(variable)}
+      style={variable.kind === 'array' ? styles.fullWidth : styles.contentWidth}
+    >
+      {variable.kind === 'array' ? (
+        <ArrayCells {...variable} {...layout} />
+      ) : (
+        <MatrixGrid {...variable} {...layout} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
+  contentWidth: { maxWidth: '100%' },
+  array: { alignItems: 'flex-start', gap: SPACING.xs },
+  arrayName: { paddingTop: SPACING.xl },
+  wrappingCells: { flex: 1, gap: CELL_GAP },
+  cells: { gap: CELL_GAP },
+});

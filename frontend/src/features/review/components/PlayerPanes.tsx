@@ -1,0 +1,64 @@
+import type { GeneratedTask } from '@dry-run/engine';
+import type { ReactElement, ReactNode } from 'react';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/layout';
+import { Column } from '../../../components/ui';
+import { usePreference } from '../../preferences/preferencesStore';
+import { CodeListing } from '../../task/components/CodeListing';
+import { usePeakHeight } from '../hooks/usePeakHeight';
+import type { Playback } from '../hooks/usePlayback';
+import { ProgramState } from './ProgramState';
+import { TraceTable } from './TraceTable';
+
+const MIN_LISTING_FRACTION = 0.34;
+const TABLE_FRACTION = 0.55;
+
+interface PlayerPanesProps {
+  task: GeneratedTask;
+  playback: Playback;
+  isTableShown: boolean;
+  /** Shown between the panes. */
+  viewSwitch: ReactNode;
+  maxHeight: number;
+}
+
+/**
+ * Fits the listing and the program's state into `maxHeight`. The listing gives up height first,
+ * down to MIN_LISTING_FRACTION; after that the state scrolls too.
+ */
+export function PlayerPanes({
+  task,
+  playback,
+  isTableShown,
+  viewSwitch,
+  maxHeight,
+}: PlayerPanesProps): ReactElement {
+  const fontSize = usePreference('fontSize');
+  const [stateHeight, recordStateLayout] = usePeakHeight();
+  const switchHeight = viewSwitch ? MIN_TOUCH_SIZE + SPACING.sm : 0;
+  const sharedHeight = maxHeight - switchHeight - SPACING.sm;
+  const lowerPaneHeight = isTableShown ? TABLE_FRACTION * sharedHeight : stateHeight;
+  return (
+    <Column gap="sm" style={{ maxHeight }}>
+      <CodeListing
+        code={task.code}
+        lang={task.lang}
+        fontSize={fontSize}
+        runnableSource={task.runnableSource}
+        highlightedLines={playback.step.lines}
+        maxHeight={Math.max(sharedHeight - lowerPaneHeight, MIN_LISTING_FRACTION * sharedHeight)}
+      />
+      {viewSwitch}
+      {isTableShown ? (
+        <TraceTable playback={playback} />
+      ) : (
+        <ProgramState
+          playback={playback}
+          lang={task.lang}
+          reservedHeight={stateHeight}
+          onContentLayout={recordStateLayout}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import type { TraceRun } from '@dry-run/engine';
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING } from '../../../../constants/layout';
+import { Column, Icon, Row, Text, Touchable, useThemeColors } from '../../../components/ui';
+import { formatInlineAnswer } from '../../task/formatInlineAnswer';
+import type { TracePosition } from '../tracePosition';
+
+interface RunOptionProps {
+  run: TraceRun;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function RunOption({ run, isSelected, onPress }: RunOptionProps): ReactElement {
+  const colors = useThemeColors();
+  const outcome = `prints ${formatInlineAnswer(run.steps.at(-1)?.output ?? '') || 'nothing'}`;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${run.label}, ${outcome}`}
+      onPress={onPress}
+      style={[
+        styles.option,
+        { borderColor: colors.surface, backgroundColor: colors.surface },
+        isSelected && { borderColor: colors.accent, backgroundColor: colors.accentTint },
+      ]}
+    >
+      <Icon
+        name={isSelected ? 'play-circle' : 'circle'}
+        size={18}
+        color={isSelected ? 'accent' : 'outline'}
+      />
+      <Column>
+        <Text variant="small" font="codeBold">
+          {run.label}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {outcome}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+interface RunPickerProps {
+  runs: readonly TraceRun[];
+  runIndex: number;
+  onSeek: (position: TracePosition) => void;
+}
+
+/** Offers one run per input of the question, each with what it prints. */
+export const RunPicker = memo(function RunPicker({
+  runs,
+  runIndex,
+  onSeek,
+}: RunPickerProps): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      <Row role="radiogroup" aria-label="Input" gap="sm" style={styles.options}>
+        {runs.map((run, index) => (
+          <RunOption
+            key={run.label}
+            run={run}
+            isSelected={index === runIndex}
+            onPress={() => onSeek({ runIndex: index, stepIndex: 0 })}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  options: { paddingHorizontal: SPACING.lg },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.button,
+  },
+});

@@ -1,0 +1,113 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../../../constants/layout';
+import { Text, useThemeColors, type TextProps } from '../../../components/ui';
+import type { TraceColumn } from '../traceTable';
+
+export const ROW_HEIGHT = MIN_TOUCH_SIZE;
+
+/** The largest system text scale at which a cell's text fits ROW_HEIGHT. */
+export const MAX_TABLE_FONT_SCALE = 2;
+
+export interface SizedColumn extends TraceColumn {
+  width: number;
+}
+
+interface TableCellProps extends TextProps {
+  width: number;
+  hasDivider: boolean;
+}
+
+function TableCell({ width, hasDivider, ...textProps }: TableCellProps): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View
+      style={[styles.cell, { width, borderColor: colors.border }, hasDivider && styles.divider]}
+    >
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        isCentered
+        {...textProps}
+      />
+    </View>
+  );
+}
+
+export const TraceTableHeader = memo(function TraceTableHeader({
+  columns,
+}: {
+  columns: readonly SizedColumn[];
+}): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <View aria-hidden style={[styles.header, { backgroundColor: colors.fill }]}>
+      {columns.map(({ title, width, isVariable }) => (
+        <TableCell
+          key={title}
+          width={width}
+          hasDivider={false}
+          variant={isVariable ? 'small' : 'caption'}
+          font={isVariable ? 'codeBold' : 'semibold'}
+          color={isVariable ? 'text' : 'secondaryText'}
+        >
+          {title}
+        </TableCell>
+      ))}
+    </View>
+  );
+});
+
+interface TraceTableRowProps {
+  columns: readonly SizedColumn[];
+  stepIndex: number;
+  isCurrent: boolean;
+  onSelect: (stepIndex: number) => void;
+}
+
+export const TraceTableRow = memo(function TraceTableRow({
+  columns,
+  stepIndex,
+  isCurrent,
+  onSelect,
+}: TraceTableRowProps): ReactElement {
+  const colors = useThemeColors();
+  const filledCells = columns
+    .filter(({ cells }) => cells[stepIndex] !== '')
+    .map(({ title, cells }) => `${title} ${cells[stepIndex]}`);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Row ${stepIndex + 1}: ${filledCells.join(', ')}${isCurrent ? ', current step' : ''}`}
+      onPress={() => onSelect(stepIndex)}
+      style={({ pressed }) => [
+        styles.row,
+        { borderColor: colors.border },
+        pressed && { backgroundColor: colors.fill },
+        isCurrent && { backgroundColor: colors.accentTint },
+      ]}
+    >
+      {columns.map(({ title, width, cells }, columnIndex) => (
+        <TableCell
+          key={title}
+          width={width}
+          hasDivider={columnIndex > 0}
+          font={isCurrent ? 'codeBold' : 'code'}
+          color={columnIndex === 0 ? 'secondaryText' : 'text'}
+        >
+          {cells[stepIndex]}
+        </TableCell>
+      ))}
+      {isCurrent && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingVertical: 6 },
+  row: { height: ROW_HEIGHT, flexDirection: 'row', borderTopWidth: 1 },
+  cell: { flexGrow: 1, justifyContent: 'center' },
+  divider: { borderLeftWidth: 1 },
+  marker: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
+});

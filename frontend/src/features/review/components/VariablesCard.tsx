@@ -1,0 +1,60 @@
+import type { Lang, TraceRun, TraceStep } from '@dry-run/engine';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { SPACING } from '../../../../constants/layout';
+import { Card, Row } from '../../../components/ui';
+import { collectScalarSlots, getFunctionName } from '../scalarSlots';
+import { CellLegend } from './ArrayCell';
+import { ArrayView, listCells } from './ArrayView';
+import { ScalarTile } from './ScalarTile';
+import { StepExpression } from './StepExpression';
+
+/** With less free width beside a matrix, the scalars move below it. */
+const MIN_SCALARS_WIDTH = 104;
+
+interface VariablesCardProps {
+  run: TraceRun;
+  step: TraceStep;
+  lang: Lang;
+}
+
+export function VariablesCard({ run, step, lang }: VariablesCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const slotsByFunction = useMemo(() => collectScalarSlots(run), [run]);
+  const slots = [...(slotsByFunction.get(getFunctionName(step)) ?? [])];
+  const scalars = step.variables.filter(variable => variable.kind === 'scalar');
+  const arrays = step.variables.filter(variable => variable.kind !== 'scalar');
+  const writtenCell = arrays.flatMap(listCells).find(cell => cell.isWritten);
+  return (
+    <Card style={styles.card}>
+      <StepExpression step={step} lang={lang} />
+      {arrays.length + slots.length > 0 && (
+        <Row gap="sm" canWrap style={styles.variables}>
+          {arrays.map(variable => (
+            <ArrayView key={variable.name} variable={variable} />
+          ))}
+          {slots.length > 0 && (
+            <Row canWrap style={[styles.scalars, { flexBasis: MIN_SCALARS_WIDTH * fontScale }]}>
+              {slots.map(([name, maxValueLength]) => (
+                <ScalarTile
+                  key={name}
+                  name={name}
+                  maxValueLength={maxValueLength}
+                  variable={scalars.find(scalar => scalar.name === name)}
+                />
+              ))}
+            </Row>
+          )}
+        </Row>
+      )}
+      {arrays.length > 0 && <CellLegend replacedValue={writtenCell?.previousValue ?? null} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, padding: SPACING.md },
+  variables: { alignItems: 'flex-end' },
+  scalars: { flexGrow: 1, flexShrink: 1, gap: 6 },
+});

@@ -1,0 +1,35 @@
+import type { Lang, TraceRun, TraceStep, TraceStepKind } from '@dry-run/engine';
+
+/** A step as one sentence: `prefix`, the step's expression, `connector`, then `result`. */
+interface StepPhrase {
+  prefix: string;
+  connector: string;
+  result: string;
+}
+
+const PREFIXES: Partial<Record<TraceStepKind, string>> = { input: 'reads ', call: 'calls ' };
+
+export function getStepPhrase({ kind, result, isConditionTrue }: TraceStep): StepPhrase {
+  const prefix = PREFIXES[kind] ?? '';
+  if (kind === 'condition') {
+    return { prefix, connector: ' is ', result: String(isConditionTrue) };
+  }
+  if (kind === 'loop-end') {
+    return { prefix, connector: ' has no more values', result: '' };
+  }
+  if (result === null) {
+    return { prefix, connector: '', result: '' };
+  }
+  return { prefix, connector: kind === 'output' ? ' prints ' : ' = ', result };
+}
+
+/** Returns `step` as a screen reader says it. */
+export function describeStep(step: TraceStep, lang: Lang): string {
+  const { prefix, connector, result } = getStepPhrase(step);
+  const outcome = `${connector.replace('=', 'gives')}${result}`;
+  return `Line ${step.lines.first}: ${prefix}${step.expression}${outcome}`;
+}
+
+export function formatStepCounter(stepIndex: number, { steps }: TraceRun): string {
+  return `Step ${stepIndex + 1} of ${steps.length}`;
+}
