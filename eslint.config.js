@@ -137,7 +137,8 @@ export default defineConfig(
   },
   {
     // CommonJS configuration files, and jest.mock factories, which cannot use imports.
-    files: ['{dev,frontend}/*.js', 'frontend/test/**'],
+    files: ['**/*.cjs', 'frontend/test/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   }
 );

@@ -10,7 +10,8 @@ import { A4_PAGE_SIZE, appendPageRule, PAGE_MARGIN } from './pageLayout';
 /** iOS takes margins from the options, and Android from the document's CSS. */
 function createPrintOptions(html: string): FilePrintOptions {
   if (Platform.OS === 'android') {
-    return { ...A4_PAGE_SIZE, html: appendPageRule(html) };
+    // Without textZoom, the WebView scales printed text by the system font size.
+    return { ...A4_PAGE_SIZE, html: appendPageRule(html), textZoom: 100 };
   }
   const margins = { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN };
   return { ...A4_PAGE_SIZE, html, margins };
