@@ -3,13 +3,14 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { Screen, useThemeColors } from '../components/ui';
+import { ParticipationSync } from '../features/participation/components/ParticipationSync';
 import { useRatingSync } from '../features/rating/hooks/useRatingSync';
 import { useStartup } from './useStartup';
 
 /** Runs the work that continues on every screen, without rendering the navigator again. */
-function BackgroundSync(): null {
+function BackgroundSync(): ReactElement {
   useRatingSync();
-  return null;
+  return <ParticipationSync />;
 }
 
 export function RootLayout(): ReactElement {

@@ -4,6 +4,7 @@ import { hide } from 'expo-splash-screen';
 
 import { FONT_ASSETS } from '../../constants/fontAssets';
 import { migrateDatabase } from '../database/migrateDatabase';
+import { loadParticipations } from '../features/participation/participationStore';
 import { preferencesStore } from '../features/preferences/preferencesStore';
 import { profileStore } from '../features/preferences/profileStore';
 import { loadSession } from '../features/session/sessionStore';
@@ -21,6 +22,7 @@ export function useStartup(): boolean {
         preferencesStore.loadState(),
         profileStore.loadState(),
         loadSession(tokenStore),
+        loadParticipations(),
       ]).finally(hide),
     staleTime: 'static',
     throwOnError: true,

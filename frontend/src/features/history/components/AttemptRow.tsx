@@ -9,6 +9,7 @@ import { formatCount } from '../../../formatting/formatCount';
 import { formatRoundedDuration } from '../../../formatting/formatDuration';
 import type { Attempt } from '../../attempts/attempt';
 import { formatAttemptTitle } from '../../attempts/formatAttemptTitle';
+import { TestAttemptBadge } from '../../participation/components/DeliveryBadge';
 import { SwipeToDelete } from './SwipeToDelete';
 
 function getAttemptPath({ id, testId, state }: Attempt): string {
@@ -20,7 +21,7 @@ function getAttemptPath({ id, testId, state }: Attempt): string {
 
 function AttemptBadge({ attempt }: { attempt: Attempt }): ReactElement | null {
   if (attempt.testId !== null) {
-    return <Badge label="Test" />;
+    return <TestAttemptBadge testId={attempt.testId} />;
   }
   return attempt.state === 'in_progress' ? <Badge label="Unfinished" tone="neutral" /> : null;
 }

@@ -7,6 +7,7 @@ import { QueryContent, Screen, ScreenBody, ScreenHeader } from '../../../compone
 import { useHistoryQuery } from '../../attempts/hooks/useHistoryQuery';
 import { AccountButton } from '../../auth/components/AccountButton';
 import { JoinTestCard } from '../../participation/components/JoinTestCard';
+import { ParticipationCards } from '../../participation/components/ParticipationCards';
 import { StreakBadge } from '../../progress/components/StreakBadge';
 import { ContinuePracticeCard } from '../components/ContinuePracticeCard';
 import { FirstLaunchCard } from '../components/FirstLaunchCard';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
         }
       />
       <ScreenBody>
+        <ParticipationCards />
         <QueryContent
           query={summaryQuery}
           skeletonHeights={[204, 60, 260]}

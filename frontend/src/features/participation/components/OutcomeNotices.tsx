@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Notice, Skeleton } from '../../../components/ui';
+import { RequestErrorNotice } from '../../session/components/RequestError';
+import { describeErrorCode } from '../../session/describeError';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import type { StoredParticipation } from '../storedParticipation';
+
+interface NoticeProps {
+  participation: StoredParticipation;
+}
+
+function describeCountedWork({ rejectionCode, submission }: StoredParticipation): string {
+  if (rejectionCode === 'ALREADY_SUBMITTED') {
+    return 'It was sent from another device first, and that submission is the one that counts.';
+  }
+  if (rejectionCode === 'TEST_NOT_FOUND') {
+    return 'Your teacher deleted it before your submission arrived.';
+  }
+  return submission === null
+    ? 'None of your answers arrived before it closed, so your teacher sees it as not submitted.'
+    : 'It closed before your submission arrived. Your score counts the answers saved until then.';
+}
+
+export function RejectionNotice({ participation }: NoticeProps): ReactElement | null {
+  const { rejectionCode } = participation;
+  return (
+    rejectionCode && (
+      <Notice {...describeErrorCode(rejectionCode)} message={describeCountedWork(participation)} />
+    )
+  );
+}
+
+/** Says why the correct answers are not shown, if they are not. */
+export function RevealNotice({ participation }: NoticeProps): ReactElement | null {
+  const { error, isSyncing, requestSync } = useSyncStatus(participation);
+  const errorNotice = error && <RequestErrorNotice error={error} onRetry={requestSync} />;
+  switch (participation.revealState) {
+    case 'revealed':
+      return null;
+    case 'unknown':
+      return errorNotice ?? <Skeleton blockHeights={[88]} />;
+    case 'hidden':
+      return (
+        <>
+          <Notice
+            tone="accent"
+            icon="eye-off"
+            title="Answers appear when the test closes"
+            message="The whole class has the same tasks. They count toward your rating from then."
+            action={
+              error
+                ? undefined
+                : { label: isSyncing ? 'Checking…' : 'Check now', onPress: requestSync }
+            }
+          />
+          {errorNotice}
+        </>
+      );
+    case 'unavailable':
+      return (
+        <Notice
+          {...describeErrorCode('TEST_NOT_FOUND')}
+          message="Your teacher deleted it before this phone got the correct answers."
+        />
+      );
+  }
+}

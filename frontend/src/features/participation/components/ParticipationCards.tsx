@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TONES } from '../../../../constants/colors';
+import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
+import { useDeliveryState } from '../hooks/useDeliveryState';
+import { useParticipations } from '../participationStore';
+import type { StoredParticipation } from '../storedParticipation';
+import { TimerBadge } from './TimerBadge';
+
+function ParticipationRow({ participation }: { participation: StoredParticipation }): ReactElement {
+  const { testId, title, status, timer } = participation;
+  const { headline, icon, tone } = useDeliveryState(participation);
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={headline}
+      titleColor={TONES[tone].foreground}
+      subtitle={
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {title}
+        </Text>
+      }
+      trailing={status === 'running' && <TimerBadge timer={timer} />}
+      onPress={() => router.navigate(`/participations/${testId}`)}
+    />
+  );
+}
+
+/** Leads to each test that is running, is waiting to be sent or has an outcome not yet seen. */
+export function ParticipationCards(): ReactElement | null {
+  const participations = useParticipations(participation => !participation.isOutcomeSeen);
+  if (participations.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {participations.map(participation => (
+        <ParticipationRow key={participation.testId} participation={participation} />
+      ))}
+    </ListGroup>
+  );
+}

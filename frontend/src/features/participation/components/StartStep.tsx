@@ -1,0 +1,113 @@
+import { joinRequestSchema, type JoinRequest, type TestPreview } from '@dry-run/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import {
+  Button,
+  Card,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ScreenBody,
+  ScreenFooter,
+  TextButton,
+  TextField,
+} from '../../../components/ui';
+import { useServices } from '../../../services/services';
+import { useProfile, useSaveProfile } from '../../preferences/profileStore';
+import { useOwnerId, useSession } from '../../session/sessionStore';
+import { startTest } from '../joinTest';
+import { JoinErrorNotice } from './JoinNotices';
+import { TestPreviewCard } from './TestPreviewCard';
+
+function TestRules({ isTimed }: { isTimed: boolean }): ReactElement {
+  return (
+    <ListGroup>
+      {isTimed && (
+        <ListRow
+          leading={<IconTile icon="clock" />}
+          title="The timer starts with Start"
+          subtitle="It keeps running if you leave the app"
+        />
+      )}
+      <ListRow
+        leading={<IconTile icon="edit-3" />}
+        title="Answer in any order"
+        subtitle="You can change answers until you submit"
+      />
+    </ListGroup>
+  );
+}
+
+interface StartStepProps {
+  test: TestPreview;
+  onChangeCode: () => void;
+}
+
+export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement {
+  const { apiClient } = useServices();
+  const ownerId = useOwnerId();
+  const isSignedIn = useSession().token !== null;
+  const saveProfile = useSaveProfile();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(joinRequestSchema),
+    values: { displayName: useProfile().displayName },
+  });
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const start = useMutation({
+    mutationFn: ({ displayName }: JoinRequest) =>
+      startTest(apiClient, { ownerId, testId: test.id }, displayName),
+  });
+  const submitForm = handleSubmit(request => {
+    saveProfile.mutate(request);
+    start.mutate(request, { onSuccess: () => router.replace(`/participations/${test.id}`) });
+  });
+
+  return (
+    <>
+      <ScreenBody>
+        <TestPreviewCard test={test} />
+        {isSignedIn && (
+          <Card>
+            <TextField
+              label="Display name"
+              hint="Your teacher sees this name with your result."
+              placeholder="Your name"
+              value={field.value}
+              errorMessage={fieldState.error?.message}
+              onChangeText={field.onChange}
+              autoCapitalize="words"
+              autoComplete="name"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
+          </Card>
+        )}
+        <TestRules isTimed={test.timeLimitMin > 0} />
+        <TextButton label="Use another code" onPress={onChangeCode} />
+      </ScreenBody>
+      <ScreenFooter>
+        {start.isError && <JoinErrorNotice error={start.error} />}
+        {isSignedIn ? (
+          <Button
+            label="Start"
+            trailingIcon="arrow-right"
+            isLoading={start.isPending}
+            onPress={submitForm}
+          />
+        ) : (
+          <Button
+            label="Sign in to start"
+            onPress={() => {
+              start.reset();
+              router.navigate('/sign-in');
+            }}
+          />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}

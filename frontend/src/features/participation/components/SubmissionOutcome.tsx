@@ -1,0 +1,78 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+
+import { EmptyState, QueryContent, ScreenBody } from '../../../components/ui';
+import { AttemptBreakdown } from '../../result/components/AttemptBreakdown';
+import { ResultFooter } from '../../result/components/ResultFooter';
+import { ScoreCard } from '../../result/components/ScoreCard';
+import { useAttemptResult } from '../../result/hooks/useAttemptResult';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { patchParticipation } from '../participationStore';
+import {
+  listCountedAnswers,
+  listUncountedAnswers,
+  needsSync,
+  type StoredParticipation,
+} from '../storedParticipation';
+import { DeliveryBadge } from './DeliveryBadge';
+import { GivenAnswerSection } from './GivenAnswerSection';
+import { RejectionNotice, RevealNotice } from './OutcomeNotices';
+
+/** The result of a submission that was delivered or rejected. */
+export function SubmissionOutcome({
+  participation,
+}: {
+  participation: StoredParticipation;
+}): ReactElement {
+  const { ownerId, testId, attemptId, submission, revealState } = participation;
+  const resultQuery = useAttemptResult(attemptId);
+  const { requestSync } = useSyncStatus(participation);
+
+  useFocusEffect(
+    useCallback(() => {
+      void patchParticipation({ ownerId, testId }, { isOutcomeSeen: true });
+    }, [ownerId, testId])
+  );
+
+  return (
+    <>
+      <ScreenBody onRefresh={needsSync(participation) ? requestSync : undefined}>
+        {submission ? (
+          <ScoreCard
+            correctCount={submission.score}
+            taskCount={submission.total}
+            durationSec={submission.durationSec}
+            headline={submission.endedBy === 'timeout' ? 'Time ran out' : undefined}
+          >
+            <DeliveryBadge participation={participation} />
+          </ScoreCard>
+        ) : (
+          <EmptyState
+            icon="x-circle"
+            tone="destructive"
+            title="Submission rejected"
+            message="This test has no score."
+          />
+        )}
+        <RejectionNotice participation={participation} />
+        {submission && <RevealNotice participation={participation} />}
+        {revealState === 'revealed' ? (
+          <QueryContent
+            query={resultQuery}
+            skeletonHeights={[112, 168]}
+            errorTitle="Could not load your answers"
+          >
+            {result => result && result.answers.length > 0 && <AttemptBreakdown {...result} />}
+          </QueryContent>
+        ) : (
+          <GivenAnswerSection title="Your answers" answers={listCountedAnswers(participation)} />
+        )}
+        <GivenAnswerSection
+          title="Answers that did not count"
+          answers={listUncountedAnswers(participation)}
+        />
+      </ScreenBody>
+      <ResultFooter answers={resultQuery.data?.answers ?? []} />
+    </>
+  );
+}

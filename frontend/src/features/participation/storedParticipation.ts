@@ -1,0 +1,85 @@
+import {
+  isAnswered,
+  mergeAnswers,
+  studentSubmissionSchema,
+  studentTaskSchema,
+  type StudentTask,
+} from '@dry-run/domain';
+import { z } from 'zod';
+
+import { testTimerSchema } from './testTimer';
+
+/** The only refusals that take a submission out of the queue. */
+export const REJECTION_CODES = ['ALREADY_SUBMITTED', 'TEST_CLOSED', 'TEST_NOT_FOUND'] as const;
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+/** One account's copy of one test on this phone. Those with status 'queued' are the queue. */
+export const storedParticipationSchema = z.object({
+  ownerId: z.string(),
+  testId: z.string(),
+  /** Identifies this phone's submission, and its attempt in History. */
+  attemptId: z.string(),
+  title: z.string(),
+  timeLimitMin: z.int(),
+  startedAt: z.string(),
+  status: z.enum(['running', 'queued', 'delivered', 'rejected']),
+  /** Emptied, with `answers`, once History holds all that they say. */
+  tasks: z.array(studentTaskSchema),
+  taskIndex: z.int(),
+  answers: z.record(z.string(), z.string()),
+  /** The tasks whose current answer the server has not confirmed. */
+  unsavedTaskIds: z.array(z.string()),
+  timer: testTimerSchema,
+  /** `endedBy` and `durationSec` are set when the submission is queued. */
+  endedBy: z.enum(['student', 'timeout']).optional(),
+  durationSec: z.int(),
+  rejectionCode: z.enum(REJECTION_CODES).nullable(),
+  /** The submission that counts. After a rejection it is not this phone's. */
+  submission: studentSubmissionSchema.nullable(),
+  /** 'unknown' until the server has been asked; 'unavailable' if the test was deleted first. */
+  revealState: z.enum(['unknown', 'hidden', 'revealed', 'unavailable']),
+  /** Stays true after the attempt is deleted, so that it is never inserted again. */
+  wasAddedToHistory: z.boolean(),
+  isOutcomeSeen: z.boolean(),
+});
+export type StoredParticipation = z.infer<typeof storedParticipationSchema>;
+
+export type ParticipationKey = Pick<StoredParticipation, 'ownerId' | 'testId'>;
+
+export interface GivenAnswer {
+  task: StudentTask;
+  taskIndex: number;
+  given: string;
+}
+
+export function isUnsent({ status }: StoredParticipation): boolean {
+  return status === 'running' || status === 'queued';
+}
+
+/** Returns true from the start until the server has nothing more to say about the test. */
+export function needsSync({ revealState }: StoredParticipation): boolean {
+  return revealState === 'unknown' || revealState === 'hidden';
+}
+
+export function listGivenAnswers({ tasks, answers }: StoredParticipation): GivenAnswer[] {
+  return tasks.map((task, taskIndex) => ({ task, taskIndex, given: answers[task.id] ?? '' }));
+}
+
+export function countAnsweredTasks({ answers }: StoredParticipation): number {
+  return Object.values(answers).filter(isAnswered).length;
+}
+
+export function listCountedAnswers(participation: StoredParticipation): GivenAnswer[] {
+  const { submission } = participation;
+  return submission
+    ? listGivenAnswers({ ...participation, answers: mergeAnswers({}, submission.answers) })
+    : [];
+}
+
+/** Returns this phone's answers that are not in the submission that counts. */
+export function listUncountedAnswers(participation: StoredParticipation): GivenAnswer[] {
+  const countedAnswers = mergeAnswers({}, participation.submission?.answers ?? []);
+  return listGivenAnswers(participation).filter(
+    ({ task, given }) => isAnswered(given) && given !== countedAnswers[task.id]
+  );
+}
