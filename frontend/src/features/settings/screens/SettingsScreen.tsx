@@ -11,18 +11,22 @@ import {
   ScreenHeader,
   Text,
 } from '../../../components/ui';
-import { useOwnerId } from '../../session/sessionStore';
+import { useOwnerId, useSession } from '../../session/sessionStore';
+import { AccountSection } from '../components/AccountSection';
 import { CodeSizeCard } from '../components/CodeSizeCard';
+import { DeleteAccountRow } from '../components/DeleteAccountRow';
 import { DisplayNameCard } from '../components/DisplayNameCard';
 import { ResetProgressRow } from '../components/ResetProgressRow';
 
 export function SettingsScreen(): ReactElement {
   const ownerId = useOwnerId();
+  const { account } = useSession();
   return (
     <Screen>
       <ScreenHeader title="Settings" />
       {/* The key discards one account's unsaved input when another signs in. */}
       <ScreenBody key={ownerId}>
+        <AccountSection />
         <DisplayNameCard />
         <CodeSizeCard />
         <ListGroup>
@@ -32,6 +36,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.navigate('/terms')}
           />
           <ResetProgressRow />
+          {account && <DeleteAccountRow account={account} />}
         </ListGroup>
         <Text variant="caption" color="secondaryText" isCentered>
           Dry Run {Constants.expoConfig?.version}
