@@ -17,6 +17,8 @@ export {
   type Diagnosis,
 } from './misconceptions/diagnoseAnswer';
 export { describeMisconception } from './misconceptions/registry';
+export { getPrimer } from './primers/getPrimer';
+export type { Primer } from './primers/primer';
 export { formatComment } from './printers/comments';
 export { parseQuestion, type InputTable, type QuestionText } from './questions/questionText';
 export * from './task';
