@@ -1,0 +1,1 @@
+export { TestsScreen as default } from '../../src/features/shared-tests/screens/TestsScreen';

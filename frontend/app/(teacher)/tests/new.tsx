@@ -1,0 +1,1 @@
+export { NewTestScreen as default } from '../../../src/features/shared-tests/screens/NewTestScreen';

@@ -1,0 +1,62 @@
+import { summarizeResults, type TaskSummary, type TestResults } from '@dry-run/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACING } from '../../../../constants/layout';
+import { Card, Column, Icon, Text, Touchable } from '../../../components/ui';
+import { describeCommonMisconception } from '../resultText';
+import { TaskChart } from './TaskChart';
+
+function countAffectedStudents(task: TaskSummary): number {
+  return task.commonMisconception?.studentCount ?? 0;
+}
+
+/** Describes the misconception that the most students showed in one task. */
+function describeTopMisconception(tasks: readonly TaskSummary[]): string | null {
+  const [topTask] = [...tasks].sort(
+    (left, right) => countAffectedStudents(right) - countAffectedStudents(left)
+  );
+  const description = topTask && describeCommonMisconception(topTask);
+  return description ? `Task ${topTask.taskNumber}: ${description}` : null;
+}
+
+interface AnalysisPreviewProps {
+  results: TestResults;
+}
+
+/** The chart by task, with a link to the analysis. Memoised, since it reads every answer. */
+export const AnalysisPreview = memo(function AnalysisPreview({
+  results,
+}: AnalysisPreviewProps): ReactElement {
+  const { tasks } = summarizeResults(results);
+  return (
+    <TaskChart tasks={tasks}>
+      <Touchable onPress={() => router.navigate(`/tests/${results.test.id}/analysis`)}>
+        <Card color="warningTint" style={styles.link}>
+          <Icon name="alert-circle" size={18} color="warning" />
+          <Column isFlexible>
+            <Text variant="label" color="warning">
+              What went wrong
+            </Text>
+            <Text variant="small" color="warning">
+              {describeTopMisconception(tasks) ?? 'See the hardest tasks and topics'}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color="warning" />
+        </Card>
+      </Touchable>
+    </TaskChart>
+  );
+});
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+  },
+});

@@ -1,0 +1,122 @@
+import {
+  summarizeResults,
+  type TaskSummary,
+  type TestResults,
+  type TopicSummary,
+} from '@dry-run/domain';
+import { TOPIC_NAMES } from '@dry-run/engine';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { getScoreColor } from '../../../../constants/colors';
+import {
+  Card,
+  Column,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ProgressRing,
+  Row,
+  SectionHeader,
+  Text,
+} from '../../../components/ui';
+import { formatCount } from '../../../formatting/formatCount';
+import { TopicScoreRow } from '../../rating/components/TopicScoreRow';
+import { describeCommonMisconception, formatPercent } from '../resultText';
+import { TaskChart } from './TaskChart';
+
+interface ResultsProps {
+  results: TestResults;
+}
+
+function AverageCard({ results: { test } }: ResultsProps): ReactElement {
+  return (
+    <Card accessible>
+      <Row gap="lg">
+        <ProgressRing percent={test.averagePercent ?? 0} size={84}>
+          <Text variant="title" allowFontScaling={false}>
+            {formatPercent(test.averagePercent)}
+          </Text>
+        </ProgressRing>
+        <Column isFlexible>
+          <Text variant="title">Class average</Text>
+          <Text variant="small" color="secondaryText">
+            {test.title} · {formatCount(test.submittedCount, 'submission')}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function PercentText({ percent }: { percent: number }): ReactElement {
+  return (
+    <Text variant="label" font="bold">
+      {formatPercent(percent)}
+    </Text>
+  );
+}
+
+function TaskRow({ results, task }: ResultsProps & { task: TaskSummary }): ReactElement {
+  const { taskId, taskNumber, topic, correctCount, correctPercent } = task;
+  const share = `${correctCount} of ${results.submissions.length} correct`;
+  const misconception = describeCommonMisconception(task);
+  const tone = getScoreColor(correctPercent) === 'scoreLow' ? 'warning' : 'accent';
+  return (
+    <ListRow
+      aria-label={`Task ${taskNumber}, ${TOPIC_NAMES[topic]}, ${share}. ${misconception ?? ''}`}
+      leading={<IconTile text={String(taskNumber)} tone={tone} />}
+      title={TOPIC_NAMES[topic]}
+      value={<PercentText percent={correctPercent} />}
+      subtitle={
+        <>
+          <Text variant="caption" color="secondaryText">
+            {share}
+          </Text>
+          {misconception !== null && (
+            <Text variant="caption" color="warning">
+              {misconception}
+            </Text>
+          )}
+        </>
+      }
+      onPress={() => router.navigate(`/tests/${results.test.id}/tasks/${taskId}`)}
+    />
+  );
+}
+
+function sortByCorrectPercent<Summary extends TaskSummary | TopicSummary>(
+  summaries: readonly Summary[]
+): Summary[] {
+  return [...summaries].sort((left, right) => left.correctPercent - right.correctPercent);
+}
+
+/** Memoised, since it reads every answer of every submission. */
+export const AnalysisSections = memo(function AnalysisSections({
+  results,
+}: ResultsProps): ReactElement {
+  const { tasks, topics } = summarizeResults(results);
+  return (
+    <>
+      <AverageCard results={results} />
+      <TaskChart tasks={tasks} />
+      <SectionHeader title="Correct answers by topic" />
+      <ListGroup>
+        {sortByCorrectPercent(topics).map(({ topic, correctPercent }) => (
+          <TopicScoreRow
+            key={topic}
+            topic={topic}
+            score={correctPercent}
+            value={<PercentText percent={correctPercent} />}
+          />
+        ))}
+      </ListGroup>
+      <SectionHeader title="Tasks, hardest first" />
+      <ListGroup>
+        {sortByCorrectPercent(tasks).map(task => (
+          <TaskRow key={task.taskId} results={results} task={task} />
+        ))}
+      </ListGroup>
+    </>
+  );
+});

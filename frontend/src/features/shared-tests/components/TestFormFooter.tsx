@@ -1,0 +1,56 @@
+import type { TestSettings } from '@dry-run/domain';
+import { findUnavailableTopics } from '@dry-run/engine';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
+
+import { Button, FieldError, ScreenFooter } from '../../../components/ui';
+import { RequestErrorNotice } from '../../session/components/RequestError';
+import { UnavailableTopicsNotice } from '../../task/components/UnavailableTopicsNotice';
+
+/** The fields whose controls can hold an invalid value. */
+const VALIDATED_FIELDS = [
+  { name: 'title', label: 'the title' },
+  { name: 'topics', label: 'the topics' },
+  { name: 'langs', label: 'the languages' },
+] as const;
+
+interface TestFormFooterProps {
+  control: Control<TestSettings>;
+  saveError: Error | null;
+  isSaving: boolean;
+  onSave: () => void;
+}
+
+/** Holds Save and every reason for a refusal, since the field at fault can be off screen. */
+export function TestFormFooter({
+  control,
+  saveError,
+  isSaving,
+  onSave,
+}: TestFormFooterProps): ReactElement {
+  const { errors } = useFormState({ control });
+  const [topics, langs, difficulty] = useWatch({
+    control,
+    name: ['topics', 'langs', 'difficulty'],
+  });
+  const unavailableTopics =
+    langs.length === 0 ? [] : findUnavailableTopics({ topics, langs, difficulty });
+  const invalidLabels = VALIDATED_FIELDS.filter(({ name }) => errors[name]).map(
+    ({ label }) => label
+  );
+  return (
+    <ScreenFooter>
+      {saveError && <RequestErrorNotice error={saveError} />}
+      <UnavailableTopicsNotice selectedTopics={topics} unavailableTopics={unavailableTopics} />
+      {invalidLabels.length > 0 && (
+        <FieldError message={`Check ${invalidLabels.join(' and ')} above`} />
+      )}
+      <Button
+        label="Save"
+        isDisabled={topics.length > 0 && unavailableTopics.length === topics.length}
+        isLoading={isSaving}
+        onPress={onSave}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Submission, TaskOutline, TestResults } from '@dry-run/domain';
+// The other builds need Node's global Buffer, which Hermes lacks.
+import { stringify } from 'csv-stringify/browser/esm/sync';
+import { format } from 'date-fns/format';
+
+import type { CsvFile } from '../../services/shareSheet';
+import { sortByName } from './studentOrder';
+
+const SUMMARY_COLUMNS = ['Name', 'Score', 'Total', 'Percent', 'Seconds', 'Submitted at'];
+
+/** Matches a name such as "007" or "7/10", which a spreadsheet converts even when it is quoted. */
+const NUMERIC_NAME_PATTERN = /^\d[\d\s.,:/%e+-]*$/i;
+
+/** Adds the apostrophe that `escape_formulas` gives a formula. */
+function escapeNumericName(name: string): string {
+  return NUMERIC_NAME_PATTERN.test(name) ? `'${name}` : name;
+}
+
+function createRow(submission: Submission, tasks: readonly TaskOutline[]): (string | number)[] {
+  const { displayName, score, total, durationSec, submittedAt, answers } = submission;
+  const correctTaskIds = new Set(
+    answers.filter(answer => answer.correct).map(answer => answer.taskId)
+  );
+  return [
+    escapeNumericName(displayName),
+    score,
+    total,
+    // An integer reads the same in locales with a decimal point and with a decimal comma.
+    Math.round((100 * score) / total),
+    durationSec,
+    format(submittedAt, 'yyyy-MM-dd HH:mm:ss'),
+    ...tasks.map(task => Number(correctTaskIds.has(task.id))),
+  ];
+}
+
+/** Returns a row per submission. Task columns hold 1 or 0, in the test's own task order. */
+export function createGradebook({ test, tasks, submissions }: TestResults): CsvFile {
+  const header = [...SUMMARY_COLUMNS, ...tasks.map((_, index) => `Task ${index + 1}`)];
+  const rows = sortByName(submissions).map(submission => createRow(submission, tasks));
+  const content = stringify([header, ...rows], {
+    bom: true,
+    escape_formulas: true,
+    // LibreOffice also splits at semicolons by default.
+    quoted_match: ';',
+    record_delimiter: 'windows',
+  });
+  return { fileName: `${test.title} results.csv`, content };
+}

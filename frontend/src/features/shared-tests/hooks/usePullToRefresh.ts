@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+interface PullToRefresh {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** Unlike the query's `isRefetching`, `isRefreshing` ignores polls and other background reloads. */
+export function usePullToRefresh(query: { refetch: () => Promise<unknown> }): PullToRefresh {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQuery(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, onRefresh: () => void refreshQuery() };
+}

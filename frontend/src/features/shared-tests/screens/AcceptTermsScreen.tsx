@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { TermsList } from '../../../components/TermsList';
+import {
+  BackButton,
+  Button,
+  Column,
+  Fact,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  ScreenHeader,
+  StorageErrorNotice,
+  Text,
+} from '../../../components/ui';
+import { useSaveProfile } from '../../preferences/profileStore';
+
+export function AcceptTermsScreen(): ReactElement {
+  const saveProfile = useSaveProfile();
+  return (
+    <Screen>
+      <ScreenHeader title="Terms of use" leading={<BackButton />} />
+      <ScreenBody>
+        <Column gap="xs">
+          <Text role="heading" variant="display">
+            Before your first test
+          </Text>
+          <Text color="secondaryText">Tasks from Dry Run come with three conditions.</Text>
+        </Column>
+        <TermsList />
+        <Fact icon="link" label="The app adds the link to everything you share, copy or print." />
+      </ScreenBody>
+      <ScreenFooter>
+        {saveProfile.isError && <StorageErrorNotice title="Your answer was not saved" />}
+        <Button
+          label="Accept and continue"
+          isLoading={saveProfile.isPending}
+          onPress={() => saveProfile.mutate({ hasAcceptedTerms: true })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

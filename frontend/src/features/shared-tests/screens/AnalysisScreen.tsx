@@ -1,0 +1,31 @@
+import type { Test } from '@dry-run/domain';
+import type { ReactElement } from 'react';
+
+import { BackButton, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
+import { AnalysisSections } from '../components/AnalysisSections';
+import { NoSubmissions } from '../components/NoSubmissions';
+import { ReloadErrorNotice, RemoteContent } from '../components/RemoteContent';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useResults } from '../hooks/useResults';
+
+export function AnalysisScreen({ test }: { test: Test }): ReactElement {
+  const resultsQuery = useResults(test);
+  const pullToRefresh = usePullToRefresh(resultsQuery);
+  return (
+    <Screen>
+      <ScreenHeader title="What went wrong" leading={<BackButton />} />
+      <RemoteContent query={resultsQuery} skeletonHeights={[116, 152, 180, 240]}>
+        {results => (
+          <ScreenBody {...pullToRefresh}>
+            <ReloadErrorNotice query={resultsQuery} />
+            {results.submissions.length === 0 ? (
+              <NoSubmissions state={test.state} />
+            ) : (
+              <AnalysisSections results={results} />
+            )}
+          </ScreenBody>
+        )}
+      </RemoteContent>
+    </Screen>
+  );
+}

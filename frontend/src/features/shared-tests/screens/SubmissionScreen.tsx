@@ -1,0 +1,73 @@
+import type { Test } from '@dry-run/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import {
+  BackButton,
+  Badge,
+  Fact,
+  ListGroup,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SectionHeader,
+} from '../../../components/ui';
+import { AnswerRow } from '../../result/components/AnswerRow';
+import { ScoreCard } from '../../result/components/ScoreCard';
+import { RemoteContent } from '../components/RemoteContent';
+import { useSubmission } from '../hooks/useSubmission';
+import { listSubmissionRemarks } from '../resultText';
+import { formatDateTime } from '../testText';
+
+interface SubmissionScreenProps {
+  test: Test;
+  submissionId: string;
+}
+
+export function SubmissionScreen({ test, submissionId }: SubmissionScreenProps): ReactElement {
+  const submissionQuery = useSubmission(test, submissionId);
+
+  function openAnswer(taskId: string): void {
+    router.navigate(`/tests/${test.id}/submissions/${submissionId}/${taskId}`);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={test.title} leading={<BackButton />} />
+      <RemoteContent query={submissionQuery} skeletonHeights={[144, 24, 360]}>
+        {submission => (
+          <ScreenBody>
+            <ScoreCard
+              headline={submission.displayName}
+              correctCount={submission.score}
+              taskCount={submission.total}
+              durationSec={submission.durationSec}
+            >
+              <Fact icon="calendar" label={formatDateTime(submission.submittedAt)} />
+              {listSubmissionRemarks(submission).map(remark => (
+                <Badge key={remark} label={remark} tone="warning" />
+              ))}
+            </ScoreCard>
+            <SectionHeader title="Answers" />
+            <ListGroup>
+              {submission.answers.map(answer => (
+                <AnswerRow
+                  key={answer.taskId}
+                  answer={answer}
+                  givenLabel="Answered"
+                  onPress={() => openAnswer(answer.taskId)}
+                />
+              ))}
+            </ListGroup>
+            {test.shuffle && (
+              <Fact
+                icon="shuffle"
+                label="Tasks are numbered as this student saw them, not as in the charts."
+              />
+            )}
+          </ScreenBody>
+        )}
+      </RemoteContent>
+    </Screen>
+  );
+}
