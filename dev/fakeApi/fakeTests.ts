@@ -19,9 +19,16 @@ function describeTest(store: FakeStore, test: TestRecord, now: Date): Test {
   return domain.toTest(test, listParticipations(store, test, now), now);
 }
 
-export function createTest(store: FakeStore, caller: Caller, settings: domain.TestSettings): Test {
+export function createTest(
+  store: FakeStore,
+  caller: Caller,
+  { id = generateId(), ...settings }: domain.ParsedTestCreation
+): Test {
+  if (store.testsById.has(id)) {
+    return updateTest(store, caller, id, settings);
+  }
   domain.assertCanCreateTest(listOwnedTests(store, caller).length);
-  const test = domain.createDraft({ ...settings, id: generateId() }, caller, drawInteger);
+  const test = domain.createDraft({ ...settings, id }, caller, drawInteger);
   store.testsById.set(test.id, test);
   return describeTest(store, test, caller.now);
 }

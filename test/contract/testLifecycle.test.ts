@@ -51,6 +51,22 @@ describe.each(await startContractTargets())('tests on the $name', target => {
     expect(tasks.map(task => task.topic)).toEqual(Array(5).fill('for-loop'));
   });
 
+  it('makes one test of simultaneous and edited retries that carry one ID', async () => {
+    const { token } = await signIn();
+    const request = { ...DEFAULT_TEST_SETTINGS, id: randomUUID() };
+
+    await Promise.all([api.createTest(token, request), api.createTest(token, request)]);
+    await api.createTest(token, { ...request, count: 6 });
+
+    expect((await api.listTests(token)).tests).toMatchObject([{ id: request.id, count: 6 }]);
+  });
+
+  it("refuses to create a test with the ID of another teacher's", async () => {
+    const { test } = await createDraft();
+
+    await expectRefusal(createDraft({ id: test.id }), 'NOT_TEST_OWNER');
+  });
+
   it('lists own tests, newest first', async () => {
     await createDraft({ title: 'Of another teacher' });
     const { teacher } = await createDraft({ title: 'First' });

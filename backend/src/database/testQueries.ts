@@ -8,15 +8,12 @@ export type TestWithVariantKey = WithTasks<TestRecord> & { variantKey: string };
 
 const { sequenceNumber, tasks, variantKey, ...testRecordColumns } = getTableColumns(tests);
 
-/** Returns false, and inserts nothing, if another test has the join code. */
+/** Returns false, and inserts nothing, if another test has the ID or the join code. */
 export async function insertTest(
   executor: Executor,
   test: WithTasks<TestRecord>
 ): Promise<boolean> {
-  const result = await executor
-    .insert(tests)
-    .values(test)
-    .onConflictDoNothing({ target: tests.joinCode });
+  const result = await executor.insert(tests).values(test).onConflictDoNothing();
   return result.rowCount === 1;
 }
 

@@ -20,27 +20,25 @@ async function loadOutcomes(
   return listOutcomesByTestId(database, testIds);
 }
 
-/** Draws again until the draft's join code is free. */
-async function insertDraft(
-  transaction: Executor,
-  caller: Caller,
-  settings: domain.TestSettings
-): Promise<TestRecord> {
-  const draft = domain.createDraft({ ...settings, id: randomUUID() }, caller, randomInt);
-  const isInserted = await queries.insertTest(transaction, draft);
-  return isInserted ? draft : insertDraft(transaction, caller, settings);
-}
-
-export function createTest(
+export async function createTest(
   database: Database,
   caller: Caller,
-  settings: domain.TestSettings
+  { id = randomUUID(), ...settings }: domain.ParsedTestCreation
 ): Promise<Test> {
-  return runTransaction(database, async transaction => {
+  if (await queries.findTest(database, id)) {
+    return updateTest(database, caller, id, settings);
+  }
+  const draft = domain.createDraft({ ...settings, id }, caller, randomInt);
+  const isInserted = await runTransaction(database, async transaction => {
     await lockUser(transaction, caller.userId);
     domain.assertCanCreateTest(await queries.countOwnedTests(transaction, caller.userId));
-    return domain.toTest(await insertDraft(transaction, caller, settings), [], caller.now);
+    return queries.insertTest(transaction, draft);
   });
+  if (!isInserted) {
+    // The next try draws another join code, or finds the test that took this ID meanwhile.
+    return createTest(database, caller, { ...settings, id });
+  }
+  return domain.toTest(draft, [], caller.now);
 }
 
 export async function updateTest(

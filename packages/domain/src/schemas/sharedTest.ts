@@ -43,10 +43,13 @@ export const testSettingsSchema = z.object({
 export type TestSettings = z.infer<typeof testSettingsSchema>;
 
 export const testCreationSchema = testSettingsSchema.extend({
+  /** Makes a retry safe: a second request with this ID edits the test that the first created. */
+  id: z.uuid().toLowerCase().optional(),
   difficulty: testSettingsSchema.shape.difficulty.default('mixed'),
   openUntil: testSettingsSchema.shape.openUntil.default(null),
 });
 export type TestCreation = z.input<typeof testCreationSchema>;
+export type ParsedTestCreation = z.output<typeof testCreationSchema>;
 
 export const testUpdateSchema = testSettingsSchema.extend({ state: testStateSchema }).partial();
 export type TestUpdate = z.infer<typeof testUpdateSchema>;
