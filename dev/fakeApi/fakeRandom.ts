@@ -1,11 +1,9 @@
-import { generateRandomText } from '@dry-run/domain';
-
 export function drawInteger(limit: number): number {
   return Math.floor(Math.random() * limit);
 }
 
 export function generateId(): string {
-  return generateRandomText('0123456789abcdef', 32, drawInteger);
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => drawInteger(16).toString(16));
 }
 
 /** Returns an unsigned 32-bit hash. It is not cryptographic: Hermes has no such hash built in. */
