@@ -1,0 +1,112 @@
+import type { TestCreation } from '@dry-run/domain';
+import type { GeneratedTask } from '@dry-run/engine';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
+import { createFakeStore } from '../../../dev/fakeApi/fakeStore';
+import { STUDENT_EMAIL } from '../../../dev/fakeApi/testLogins';
+import { createScenarios } from '../../../test/support/scenarios';
+import { createDevice } from '../support/renderApp';
+
+/** Gives every test of the file fake timers and clocks, which `advanceTime` moves. */
+export function installFakeTimers() {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+  afterEach(() => jest.useRealTimers());
+}
+
+/** Advances in steps, so that React runs the effects of one timeout before the next fires. */
+export async function advanceTime({ minutes = 0, seconds = 0 }) {
+  for (let second = 0; second < minutes * 60 + seconds; second++) {
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+}
+
+/** Changes the phone's wall clock alone, as its user can. */
+export function shiftDeviceClock({ minutes }: { minutes: number }) {
+  jest.setSystemTime(Date.now() + minutes * 60_000);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+export async function openTab(name: string) {
+  await fireEventAsync.press(await screen.findByRole('tab', { name }));
+}
+
+export async function enterText(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Publishes a test, and creates a device that is neither running nor signed in. */
+export async function createClassroom(settings: Partial<TestCreation> = {}) {
+  const originMs = Date.now() - performance.now();
+  const clock = { getNow: () => new Date(originMs + performance.now()) };
+  const store = createFakeStore();
+  const api = createFakeApi({ store, clock });
+  const server = createScenarios(api, api.readSignInCode);
+  const device = await createDevice({
+    createApi: options => createFakeApi({ ...options, store, clock }),
+  });
+  return { ...(await server.publishTest(settings)), server, device };
+}
+
+export type Classroom = Awaited<ReturnType<typeof createClassroom>>;
+
+/** Launches the app signed in, and goes through Join to the first task. */
+export async function joinTest(classroom: Classroom) {
+  const { device, server, test } = classroom;
+  const { token } = await device.storeSession(STUDENT_EMAIL);
+  await device.launchApp(`dryrun://join?code=${test.joinCode}`);
+  await enterText('Display name', 'Student 01');
+  await pressButton('Start');
+  await screen.findByRole('button', { name: 'All tasks' });
+  return {
+    ...classroom,
+    getParticipation: () => server.api.getParticipation(token, test.id),
+    revokeToken: () => server.api.signOut(token),
+    listSubmissions: async () => (await classroom.getResults()).submissions,
+  };
+}
+
+export async function startTest(settings: Partial<TestCreation> = {}) {
+  return joinTest(await createClassroom(settings));
+}
+
+export async function openTask(taskIndex: number) {
+  await pressButton('All tasks');
+  await pressButton(new RegExp(`^Task ${taskIndex + 1},`));
+}
+
+/** Answers `task`, which must be on screen. */
+export async function answerCorrectly({ options, expected }: GeneratedTask) {
+  if (options) {
+    await fireEventAsync.press(screen.getAllByRole('radio')[options.indexOf(expected)]);
+  } else {
+    await enterText('Your answer', expected);
+  }
+}
+
+/** Starts a test that uses every for-loop template, and opens a task that has a typed answer. */
+export async function startTypedTask(settings: Partial<TestCreation> = {}) {
+  const started = await startTest({ count: 20, ...settings });
+  const taskIndex = started.tasks.findIndex(task => !task.options);
+  await openTask(taskIndex);
+  return { ...started, taskId: started.tasks[taskIndex].id };
+}
+
+export async function submitTest() {
+  await pressButton('All tasks');
+  await pressButton('Submit test');
+  await pressButton('Submit');
+}
+
+/** Starts a test, then answers its first task correctly and submits in airplane mode. */
+export async function finishTestOffline(settings: Partial<TestCreation> = {}) {
+  const started = await startTest(settings);
+  await started.device.networkStatus.setConnected(false);
+  await answerCorrectly(started.tasks[0]);
+  await submitTest();
+  await screen.findByText('Waiting to send');
+  return started;
+}
