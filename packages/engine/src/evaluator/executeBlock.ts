@@ -1,3 +1,4 @@
+import { isInLoopRange } from '../program/expressions';
 import type { Statement, StatementOf } from '../program/tree';
 import { checkRange } from './arithmetic';
 import { callFunction, evaluateExpression, evaluateNumber } from './evaluateExpression';
@@ -35,31 +36,34 @@ function repeatBlock(
   return 'normal';
 }
 
+interface LoopState {
+  start: number;
+  bound: number;
+  nextValue: number;
+}
+
+function advanceCounter(loop: StatementOf<'for'>, state: LoopState, machine: Machine): boolean {
+  // C++ and Java evaluate the bound before each iteration, Python and Pascal only once.
+  if (evaluateNumber(loop.bound, machine) !== state.bound) {
+    throw new EvaluationError(`the bound of loop "${loop.counter}" changes in its body`);
+  }
+  const result = checkRange(state.nextValue, machine);
+  state.nextValue += loop.step;
+  const isInRange = isInLoopRange(loop, result, state.bound);
+  const isAssigned = isInRange || machine.semantics.assignsCounterPastBound;
+  const write = isAssigned ? writeVariable(loop.counter, result, machine) : undefined;
+  machine.frame.expressionValues?.set(loop.start, state.start);
+  completeStep(
+    { kind: isInRange ? 'loop-next' : 'loop-end', statement: loop, result, write },
+    machine
+  );
+  return isInRange;
+}
+
 function executeForLoop(loop: StatementOf<'for'>, machine: Machine): Completion {
   const start = evaluateNumber(loop.start, machine);
-  const bound = evaluateNumber(loop.bound, machine);
-  let nextValue = start;
-
-  function startIteration(): boolean {
-    // C++ and Java evaluate the bound before each iteration, Python and Pascal only once.
-    if (evaluateNumber(loop.bound, machine) !== bound) {
-      throw new EvaluationError(`the bound of loop "${loop.counter}" changes in its body`);
-    }
-    const result = checkRange(nextValue, machine);
-    const distance = loop.step > 0 ? bound - result : result - bound;
-    const isInRange = loop.isInclusive ? distance >= 0 : distance > 0;
-    const isAssigned = isInRange || machine.semantics.assignsCounterPastBound;
-    const write = isAssigned ? writeVariable(loop.counter, result, machine) : undefined;
-    machine.frame.expressionValues?.set(loop.start, start);
-    completeStep(
-      { kind: isInRange ? 'loop-next' : 'loop-end', statement: loop, result, write },
-      machine
-    );
-    nextValue += loop.step;
-    return isInRange;
-  }
-
-  const completion = repeatBlock(loop.body, startIteration, machine);
+  const state = { start, bound: evaluateNumber(loop.bound, machine), nextValue: start };
+  const completion = repeatBlock(loop.body, () => advanceCounter(loop, state, machine), machine);
   machine.frame.variables.delete(loop.counter);
   return completion;
 }

@@ -16,8 +16,9 @@ export interface RunOptions {
 export interface RunResult {
   /** The printed text, without whitespace at the end of a line or of the text. */
   output: string;
-  /** Returns the final value of a global or of a main program variable; null if it is unset. */
-  getValue: (name: string) => Value | null;
+  /** The final values of the main program's variables. */
+  variables: ReadonlyMap<string, Value>;
+  globals: ReadonlyMap<string, Value>;
 }
 
 export function createStatistics(): RunStatistics {
@@ -50,6 +51,7 @@ export function runProgram(program: Program, options: RunOptions): RunResult {
   statistics.maxStepCount = Math.max(statistics.maxStepCount, machine.stepCount);
   return {
     output: machine.output.replace(/ +\n/g, '\n').trimEnd(),
-    getValue: name => machine.frame.variables.get(name) ?? machine.globals.get(name) ?? null,
+    variables: machine.frame.variables,
+    globals: machine.globals,
   };
 }

@@ -53,8 +53,10 @@ export function diagnoseAnswer(task: GeneratedTask, given: string): Diagnosis | 
 export function listMisconceptionAnswers(task: GeneratedTask): { id: string; answer: string }[] {
   const instance = restoreInstance(task);
   const pairs = new Map<string, { id: string; answer: string }>();
-  for (const { misconception, answer } of instance ? findWrongAnswers(instance) : []) {
-    pairs.set(`${misconception.id} ${answer}`, { id: misconception.id, answer });
+  for (const { misconception, misreading, answer } of instance ? findWrongAnswers(instance) : []) {
+    if (misreading.explain() !== null) {
+      pairs.set(`${misconception.id} ${answer}`, { id: misconception.id, answer });
+    }
   }
   return [...pairs.values()];
 }

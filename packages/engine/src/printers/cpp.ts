@@ -8,7 +8,7 @@ import {
   listInputNames,
 } from '../program/traversal';
 import { MAIN_NAME, type Program, type StatementOf, type ValueType } from '../program/tree';
-import { getLength, getScope } from '../program/valueTypes';
+import { getLength, getScope, getShape } from '../program/valueTypes';
 import {
   C_FAMILY_SYNTAX,
   indentCode,
@@ -37,7 +37,10 @@ function listUsedLengths(program: Program): number[] {
       .filter(expression => expression.kind === 'length')
       .map(expression => getLength(expression, getScope(program, name)))
   );
-  return [...new Set(lengths)].slice(0, LENGTH_CONSTANT_NAMES.length);
+  const declaredLengths = [...getScope(program, MAIN_NAME).variables.values()].flatMap(getShape);
+  return [...new Set(declaredLengths)]
+    .filter(length => lengths.includes(length))
+    .slice(0, LENGTH_CONSTANT_NAMES.length);
 }
 
 function printSize(length: number, usedLengths: number[]): string {

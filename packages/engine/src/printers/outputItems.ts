@@ -10,22 +10,23 @@ function getLiteralString(expression: Expression | undefined): string | null {
     : null;
 }
 
+function appendItem(items: Expression[], item: Expression): void {
+  const previousText = getLiteralString(items[items.length - 1]);
+  const text = getLiteralString(item);
+  if (previousText !== null && text !== null) {
+    items[items.length - 1] = createString(previousText + text);
+  } else {
+    items.push(item);
+  }
+}
+
 /** Returns the values of `output` with explicit spaces; adjacent strings are merged: `"A "`. */
 export function listOutputItems({ values, terminator }: StatementOf<'output'>): Expression[] {
   const items: Expression[] = [];
-  function appendItem(item: Expression): void {
-    const previousText = getLiteralString(items[items.length - 1]);
-    const text = getLiteralString(item);
-    if (previousText !== null && text !== null) {
-      items[items.length - 1] = createString(previousText + text);
-    } else {
-      items.push(item);
-    }
-  }
   values.forEach((value, index) => {
-    appendItem(value);
+    appendItem(items, value);
     if (index < values.length - 1 || terminator === ' ') {
-      appendItem(createString(' '));
+      appendItem(items, createString(' '));
     }
   });
   return items;

@@ -36,7 +36,7 @@ function printOutputItem(item: Expression, context: PrintContext): string {
     return `'${item.value}'`;
   }
   return getExpressionType(item, context.scope) === 'real'
-    ? `${printExpression(item, context)}:0:2`
+    ? `${printExpression(item, context, PRECEDENCE.unary)}:0:2`
     : printExpression(item, context);
 }
 

@@ -73,3 +73,9 @@ export function getLoopUpdate({ counter, step }: StatementOf<'for'>): StatementO
     value: createInteger(Math.abs(step)),
   };
 }
+
+/** Returns whether `loop` runs for the counter value `value`, given the value of its bound. */
+export function isInLoopRange(loop: StatementOf<'for'>, value: number, bound: number): boolean {
+  const distance = loop.step > 0 ? bound - value : value - bound;
+  return loop.isInclusive ? distance >= 0 : distance > 0;
+}

@@ -1,4 +1,5 @@
 import { ProgramError } from './programError';
+import { isLoop } from './traversal';
 import type { Expression, FunctionDefinition, Program, Statement } from './tree';
 
 /** Each callback receives a node whose children are already mapped, then the original node. */
@@ -71,47 +72,50 @@ function mapRootExpressions(statement: Statement, transform: Transform): Stateme
   }
 }
 
-function mapNestedBlocks(
-  statement: Statement,
-  transform: (block: Statement[]) => Statement[]
-): Statement {
+function rewriteExpression(original: Expression, mapper: ProgramMapper): Expression {
+  const expression = mapOperands(original, operand => rewriteExpression(operand, mapper));
+  return mapper.mapExpression?.(expression, original) ?? expression;
+}
+
+function rewriteNestedBlocks(statement: Statement, mapper: ProgramMapper): Statement {
   if (statement.kind === 'branch') {
     return {
       ...statement,
-      thenBody: transform(statement.thenBody),
-      elseBody: transform(statement.elseBody),
+      thenBody: rewriteBlock(statement.thenBody, mapper),
+      elseBody: rewriteBlock(statement.elseBody, mapper),
     };
   }
-  return 'body' in statement ? { ...statement, body: transform(statement.body) } : statement;
+  return isLoop(statement)
+    ? { ...statement, body: rewriteBlock(statement.body, mapper) }
+    : statement;
+}
+
+function rewriteStatement(original: Statement, mapper: ProgramMapper): Statement | Statement[] {
+  const header = mapper.mapExpression
+    ? mapRootExpressions(original, root => rewriteExpression(root, mapper))
+    : original;
+  const statement = rewriteNestedBlocks(header, mapper);
+  return mapper.mapStatement?.(statement, original) ?? statement;
+}
+
+function rewriteBlock(original: Statement[], mapper: ProgramMapper): Statement[] {
+  const block = original.flatMap(statement => rewriteStatement(statement, mapper));
+  return mapper.mapBlock?.(block, original) ?? block;
+}
+
+function rewriteFunction(original: FunctionDefinition, mapper: ProgramMapper): FunctionDefinition {
+  return { ...original, body: rewriteBlock(original.body, mapper) };
 }
 
 /**
  * Rewrites the functions and the main program bottom-up, leaving `program` unchanged. The result
  * keeps the original's types and is not checked again; a new variable counts as an integer.
  */
-export function mapProgram(
-  program: Program,
-  { mapExpression, mapStatement, mapBlock }: ProgramMapper
-): Program {
-  function rewriteExpression(original: Expression): Expression {
-    return mapExpression?.(mapOperands(original, rewriteExpression), original) ?? original;
-  }
-  function rewriteStatement(original: Statement): Statement | Statement[] {
-    const header = mapExpression ? mapRootExpressions(original, rewriteExpression) : original;
-    const statement = mapNestedBlocks(header, rewriteBlock);
-    return mapStatement?.(statement, original) ?? statement;
-  }
-  function rewriteBlock(original: Statement[]): Statement[] {
-    const block = original.flatMap(rewriteStatement);
-    return mapBlock?.(block, original) ?? block;
-  }
-  function rewriteFunction(definition: FunctionDefinition): FunctionDefinition {
-    return { ...definition, body: rewriteBlock(definition.body) };
-  }
+export function mapProgram(program: Program, mapper: ProgramMapper): Program {
   return {
     ...program,
-    functions: program.functions.map(rewriteFunction),
-    main: rewriteFunction(program.main),
+    functions: program.functions.map(definition => rewriteFunction(definition, mapper)),
+    main: rewriteFunction(program.main, mapper),
   };
 }
 

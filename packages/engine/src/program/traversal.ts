@@ -76,26 +76,31 @@ export function getElseIf({ elseBody }: StatementOf<'branch'>): StatementOf<'bra
   return elseBody.length === 1 && first?.kind === 'branch' ? first : null;
 }
 
+function collectExpressions(roots: Expression[], expressions: Expression[]): Expression[] {
+  for (const root of roots) {
+    collectExpressions(getOperands(root), expressions).push(root);
+  }
+  return expressions;
+}
+
 /** Returns `roots` and all their subexpressions, each after its operands. */
 export function flattenExpressions(roots: Expression[]): Expression[] {
-  const expressions: Expression[] = [];
-  function visitExpression(expression: Expression): void {
-    getOperands(expression).forEach(visitExpression);
-    expressions.push(expression);
+  return collectExpressions(roots, []);
+}
+
+function collectStatements(blocks: Statement[][], statements: Statement[]): Statement[] {
+  for (const block of blocks) {
+    for (const statement of block) {
+      statements.push(statement);
+      collectStatements(getBlocks(statement), statements);
+    }
   }
-  roots.forEach(visitExpression);
-  return expressions;
+  return statements;
 }
 
 /** Returns the statements of `block` at every depth, in listing order. */
 export function flattenBlock(block: Statement[]): Statement[] {
-  const statements: Statement[] = [];
-  function visitStatement(statement: Statement): void {
-    statements.push(statement);
-    getBlocks(statement).forEach(nestedBlock => nestedBlock.forEach(visitStatement));
-  }
-  block.forEach(visitStatement);
-  return statements;
+  return collectStatements([block], []);
 }
 
 /** Returns the defined functions, then the main program. */
@@ -105,11 +110,18 @@ export function listFunctions(program: ProgramTree): FunctionDefinition[] {
 
 /** Returns every statement of the functions and the main program, in listing order. */
 export function listStatements(program: ProgramTree): Statement[] {
-  return flattenBlock(listFunctions(program).flatMap(({ body }) => body));
+  return collectStatements(
+    listFunctions(program).map(({ body }) => body),
+    []
+  );
 }
 
 export function listExpressions(program: ProgramTree): Expression[] {
-  return flattenExpressions(listStatements(program).flatMap(getRootExpressions));
+  const expressions: Expression[] = [];
+  for (const statement of listStatements(program)) {
+    collectExpressions(getRootExpressions(statement), expressions);
+  }
+  return expressions;
 }
 
 /** Returns the calls in the expressions of `statement`, innermost first. */

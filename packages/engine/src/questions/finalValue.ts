@@ -1,10 +1,15 @@
+import type { RunResult } from '../evaluator/runProgram';
 import type { Semantics } from '../evaluator/semantics';
-import { formatValue } from '../evaluator/values';
+import { formatValue, type Value } from '../evaluator/values';
 import { ProgramError } from '../program/programError';
 import type { Program } from '../program/tree';
 import { getShape } from '../program/valueTypes';
 import { getAskedVariableType } from './askedVariable';
 import type { QuestionOf, QuestionSolver } from './question';
+
+function getFinalValue(name: string, { variables, globals }: RunResult): Value | null {
+  return variables.get(name) ?? globals.get(name) ?? null;
+}
 
 function describeVariables(
   names: string[],
@@ -43,9 +48,9 @@ export function createFinalValueSolver(
   return {
     resultType: variables.some(({ type }) => type === 'real') ? 'real' : 'integer',
     findAnswer: run => {
-      const { getValue } = run();
+      const result = run();
       return variables
-        .map(({ name, type }) => formatValue(getValue(name), type, semantics))
+        .map(({ name, type }) => formatValue(getFinalValue(name, result), type, semantics))
         .join(' ');
     },
     describeQuestion: () => describeVariables(question.variables, dimensionCount),

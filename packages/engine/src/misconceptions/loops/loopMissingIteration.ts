@@ -1,22 +1,27 @@
 import type { TaskInstance } from '../../generator/taskInstance';
 import { assignValue, declareVariable } from '../../program/builders';
-import { addOffset, createBinary } from '../../program/expressions';
+import { addOffset, createBinary, isInLoopRange } from '../../program/expressions';
 import { replaceStatement } from '../../program/mapProgram';
 import { parseExpression } from '../../program/parseExpression';
 import { hasJump, isLoop, listInputNames, listStatements } from '../../program/traversal';
 import type { StatementOf } from '../../program/tree';
 import { printRangeWithValues, printWithValues } from '../../trace/stepText';
 import type { Explanation, Misconception, Misreading } from '../misconception';
-import { recordSteps } from '../recordSteps';
+import { recordSteps, type RecordedStep } from '../recordSteps';
 
 /** No template can use this name, because it has an underscore. */
 const COUNTER_NAME = 'iteration_count';
 
+function isLastIteration(
+  loop: StatementOf<'for'>,
+  { kind, result, values }: RecordedStep
+): boolean {
+  const bound = Number(values.get(loop.bound));
+  return kind === 'loop-next' && !isInLoopRange(loop, Number(result) + loop.step, bound);
+}
+
 function explainForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Explanation | null {
-  const tests = recordSteps(instance, loop);
-  const lastIterations = tests.filter(
-    (step, index) => step.kind === 'loop-next' && tests[index + 1]?.kind === 'loop-end'
-  );
+  const lastIterations = recordSteps(instance, loop).filter(step => isLastIteration(loop, step));
   const [lastIteration] = lastIterations;
   if (lastIteration === undefined) {
     return null;

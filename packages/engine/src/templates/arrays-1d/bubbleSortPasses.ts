@@ -4,6 +4,7 @@ import {
   createForLoop,
   declareArray,
   defineTemplate,
+  isSorted,
   swapValues,
 } from '../authoring';
 
@@ -27,5 +28,5 @@ export const bubbleSortPasses = defineTemplate({
     ]),
   ],
   question: { kind: 'final-value', variables: ['a'] },
-  acceptDraw: (_params, result) => result.hasFullBranchCoverage,
+  acceptDraw: (_params, result) => !isSorted(result.values),
 });
