@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../constants/layout';
@@ -12,6 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
   hint?: string;
   errorMessage?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({

@@ -50,7 +50,7 @@ export async function countStreakDays(
   return row?.dayCount ?? 0;
 }
 
-export async function listDailyScores(
+async function listDailyScores(
   reader: SqlReader,
   ownerId: string,
   now: Date
@@ -65,11 +65,7 @@ export async function listDailyScores(
 }
 
 /** Sums the answers since Monday. */
-export async function sumWeekTotals(
-  reader: SqlReader,
-  ownerId: string,
-  now: Date
-): Promise<WeekTotals> {
+async function sumWeekTotals(reader: SqlReader, ownerId: string, now: Date): Promise<WeekTotals> {
   const totals = await reader.getFirstAsync<WeekTotals>(
     `SELECT count(*) AS taskCount, total(correct) AS correctCount, total(ms) AS durationMs
      FROM answers WHERE owner_id = ? AND local_date BETWEEN ? AND ?`,
@@ -78,10 +74,7 @@ export async function sumWeekTotals(
   return totals ?? { taskCount: 0, correctCount: 0, durationMs: 0 };
 }
 
-export function listFrequentMistakes(
-  reader: SqlReader,
-  ownerId: string
-): Promise<MistakeFrequency[]> {
+function listFrequentMistakes(reader: SqlReader, ownerId: string): Promise<MistakeFrequency[]> {
   return reader.getAllAsync<MistakeFrequency>(
     `SELECT misconception_id AS misconceptionId, count(*) AS answerCount
      FROM (SELECT misconception_id FROM answers WHERE owner_id = ? AND misconception_id IS NOT NULL
@@ -91,7 +84,7 @@ export function listFrequentMistakes(
   );
 }
 
-export interface ProgressReport {
+interface ProgressReport {
   dailyScores: DailyScore[];
   weekTotals: WeekTotals;
   frequentMistakes: MistakeFrequency[];

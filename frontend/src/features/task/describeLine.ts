@@ -56,12 +56,16 @@ function describeToken({ kind, text }: Token): string {
   return kind === 'symbol' ? (SYMBOL_NAMES[text] ?? text) : text;
 }
 
-/** Returns a listing line as a screen reader says it: its number, indent level and code. */
+/** Returns `code` as a screen reader should say it, with its operators named. */
+export function describeCode(code: string, lang: Lang): string {
+  const tokens = tokenizeLine(code, lang).filter(token => token.kind !== 'whitespace');
+  return tokens.map(describeToken).join(' ');
+}
+
 export function describeLine(line: string, lineNumber: number, lang: Lang): string {
-  const tokens = tokenizeLine(line, lang).filter(token => token.kind !== 'whitespace');
-  if (tokens.length === 0) {
+  if (line.trim() === '') {
     return `Line ${lineNumber}, blank`;
   }
   const indentLevel = Math.floor(line.search(/\S/) / INDENT_WIDTHS[lang]);
-  return `Line ${lineNumber}, indent ${indentLevel}: ${tokens.map(describeToken).join(' ')}`;
+  return `Line ${lineNumber}, indent ${indentLevel}: ${describeCode(line, lang)}`;
 }

@@ -1,12 +1,14 @@
 import { selectionAsync } from 'expo-haptics';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { RADIUS } from '../../../../constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
 import { Column, Icon, Row, Text, Touchable, useThemeColors } from '../../../components/ui';
 
 /** Half the gap between keys. It is drawn as a border, so that it is part of the touch target. */
 const KEY_INSET = 3;
+
+const MIN_KEYPAD_WIDTH = 7 * MIN_TOUCH_SIZE;
 
 const KEY_NAMES: Record<string, string> = { '-': 'Minus', '.': 'Decimal point' };
 
@@ -40,6 +42,10 @@ interface AnswerKeypadProps {
 }
 
 export function AnswerKeypad({ onCharacter, onBackspace }: AnswerKeypadProps): ReactElement {
+  // On a narrow screen the keypad extends into the footer's padding, to keep its keys 44 wide.
+  const footerWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const marginHorizontal = Math.min(-KEY_INSET, (footerWidth - MIN_KEYPAD_WIDTH) / 2);
+
   function renderCharacterKey(character: string): ReactElement {
     return (
       <Key
@@ -55,7 +61,7 @@ export function AnswerKeypad({ onCharacter, onBackspace }: AnswerKeypadProps): R
   }
 
   return (
-    <Column style={styles.keypad}>
+    <Column style={{ marginHorizontal, marginVertical: -KEY_INSET }}>
       <Row>
         {['1', '2', '3', '4', '5', '-'].map(renderCharacterKey)}
         <Key label="Backspace" onPress={onBackspace}>
@@ -75,8 +81,6 @@ export function AnswerKeypad({ onCharacter, onBackspace }: AnswerKeypadProps): R
 }
 
 const styles = StyleSheet.create({
-  // The minimum width keeps each of the seven keys 44 wide on a 320-point screen.
-  keypad: { width: '101.6%', minWidth: 7 * 44, alignSelf: 'center', marginVertical: -KEY_INSET },
   key: {
     flex: 1,
     height: 46 + 2 * KEY_INSET,

@@ -1,0 +1,147 @@
+import { ALL_LANGUAGES, listMisconceptionAnswers, TOPIC_IDS } from '@dry-run/engine';
+
+import {
+  answerTasks,
+  checkAnswer,
+  findPracticeRequest,
+  getButton,
+  openTab,
+  selectLanguages,
+  startPractice,
+  swipeLeft,
+} from '../e2e/steps/learner';
+import { expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './support/captureScreen';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function findExplainedOption(task) {
+  return listMisconceptionAnswers(task).find(({ answer }) => task.options?.includes(answer))
+    ?.answer;
+}
+
+test('first launch', async ({ device, page }) => {
+  await captureScreen(page, 'home-first-launch');
+  await openTab(page, 'History');
+  await captureScreen(page, 'history-empty');
+  await openTab(page, 'Practice');
+  await captureScreen(page, 'picker-no-topic');
+  await device.launchApp('/no-such-screen');
+  await captureScreen(page, 'not-found');
+});
+
+test('languages', async ({ page }) => {
+  await getButton(page, /^Languages:/).click();
+  await page.getByRole('checkbox', { name: 'Python' }).uncheck();
+  await captureScreen(page, 'languages-none');
+  await page.getByRole('checkbox', { name: 'Pascal' }).check();
+  await captureScreen(page, 'languages');
+  await getButton(page, 'Save').click();
+  await openTab(page, 'Practice');
+  await page.getByRole('checkbox', { name: 'Recursion' }).check();
+  await getButton(page, 'Start').click();
+  await captureScreen(page, 'picker-unavailable');
+});
+
+test('settings', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings');
+  await getButton(page, /Reset progress/).click();
+  await captureScreen(page, 'settings-reset');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Terms of use').click();
+  await captureScreen(page, 'terms');
+});
+
+test('typed task', async ({ page }) => {
+  await selectLanguages(page, ['cpp']);
+  const request = findPracticeRequest(
+    { topics: ['while-loop'], langs: ['cpp'] },
+    task => task.algorithm.startsWith('gcd') && !task.options
+  );
+  const [task] = await startPractice(page, request);
+  await page.getByRole('textbox').fill('12 4');
+  await captureScreen(page, 'task-typed');
+  await checkAnswer(page, task);
+  await captureScreen(page, 'task-correct');
+  await getButton(page, 'Quit practice').click();
+  await captureScreen(page, 'task-quit');
+});
+
+test('task with inputs', async ({ page }) => {
+  await startPractice(
+    page,
+    findPracticeRequest(
+      { topics: ['conditions'] },
+      task => task.questionKind === 'matching-input-count'
+    )
+  );
+  await captureScreen(page, 'task-inputs');
+});
+
+test('choice task', async ({ page }) => {
+  const request = findPracticeRequest(
+    { topics: ['for-loop'] },
+    task => task.code.split('\n').length <= 5 && findExplainedOption(task) !== undefined
+  );
+  const [task] = await startPractice(page, request);
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'task-choice');
+  await checkAnswer(page, task, findExplainedOption(task));
+  await captureScreen(page, 'task-incorrect');
+});
+
+test('long listing at code size 22', async ({ page }) => {
+  await selectLanguages(page, ALL_LANGUAGES);
+  await openTab(page, 'Settings');
+  const slider = page.getByRole('slider', { name: 'Code size' });
+  const { width, height } = await slider.boundingBox();
+  await slider.click({ position: { x: width - 1, y: height / 2 } });
+  await expect(page.getByText('22 pt')).toBeVisible();
+  await startPractice(
+    page,
+    findPracticeRequest(
+      { topics: TOPIC_IDS, langs: ALL_LANGUAGES, difficulty: 3 },
+      task => task.code.split('\n').length >= 26
+    )
+  );
+  await captureScreen(page, 'task-long-listing');
+});
+
+test('after a month of practice', async ({ page }) => {
+  test.slow();
+  const now = Date.now();
+  for (const { daysAgo, topics, wrongCount } of [
+    { daysAgo: 26, topics: ['recursion'], wrongCount: 3 },
+    { daysAgo: 17, topics: ['while-loop'], wrongCount: 2 },
+    { daysAgo: 9, topics: ['math'], wrongCount: 0 },
+    { daysAgo: 1, topics: ['for-loop'], wrongCount: 1 },
+  ]) {
+    await page.clock.setSystemTime(now - daysAgo * DAY_MS);
+    await answerTasks(page, await startPractice(page, { topics }), wrongCount);
+    await getButton(page, 'Done').click();
+  }
+  await page.clock.setSystemTime(now);
+  await answerTasks(
+    page,
+    await startPractice(page, { topics: ['for-loop', 'while-loop'], count: 10 }),
+    2
+  );
+  await captureScreen(page, 'result');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'picker');
+  await openTab(page, 'Home');
+  await captureScreen(page, 'home');
+  await openTab(page, 'History');
+  await captureScreen(page, 'history');
+  await swipeLeft(page, getButton(page, /8 of 10/));
+  await captureScreen(page, 'history-swiped');
+});
+
+test('unfinished practice', async ({ device, page }) => {
+  const [task] = await startPractice(page, { topics: TOPIC_IDS });
+  await checkAnswer(page, task);
+  await getButton(page, 'Next').click();
+  await device.launchApp();
+  await captureScreen(page, 'home-unfinished-practice');
+});
