@@ -1,4 +1,4 @@
-export type ScalarType = 'integer' | 'real' | 'boolean' | 'string';
+type ScalarType = 'integer' | 'real' | 'boolean' | 'string';
 export type Scalar = number | boolean | string;
 
 /** `/` is real division and `//` is integer division. */

@@ -116,6 +116,12 @@ describe('buildTrace', () => {
     ]);
   });
 
+  it('marks the parameters as changed in a call step', () => {
+    expect(traceSteps(FACTORIAL)[2].variables).toEqual([
+      { kind: 'scalar', name: 'n', value: '1', isChanged: true, previousValue: null },
+    ]);
+  });
+
   it('accumulates the output', () => {
     expect(traceSteps([printInline(1), printValues(2)]).map(step => step.output)).toEqual([
       '1 ',

@@ -67,7 +67,7 @@ export interface TraceScalar {
   kind: 'scalar';
   name: string;
   value: string;
-  /** Whether this step assigned the variable. */
+  /** Whether this step assigned the variable. A `call` step assigns the parameters. */
   isChanged: boolean;
   /** The value that this step replaced; null if it replaced none. */
   previousValue: string | null;

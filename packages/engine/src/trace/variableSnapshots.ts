@@ -1,4 +1,4 @@
-import { readArray, type Machine, type Write } from '../evaluator/machine';
+import { readArray, type Machine, type Step, type Write } from '../evaluator/machine';
 import { getCellIndex, splitRows, type ArrayValue, type Value } from '../evaluator/values';
 import type { Syntax } from '../printers/syntax';
 import type { ValueType } from '../program/tree';
@@ -56,7 +56,7 @@ export class VariableSnapshots {
     this.syntax = syntax;
   }
 
-  captureVariables(write: Write | undefined, machine: Machine): TraceVariable[] {
+  captureVariables({ kind, write }: Step, machine: Machine): TraceVariable[] {
     const { frame, globals } = machine;
     if (frame !== this.cachedFrame) {
       this.cache.clear();
@@ -68,7 +68,10 @@ export class VariableSnapshots {
     const captureVariable = (value: Value, name: string): void => {
       const ownWrite = write && (write.name === name || value === writtenArray) ? write : null;
       const readIndexes = typeof value === 'object' ? listReadIndexes(name, machine) : [];
-      variables.push(this.getSnapshot(name, value, { write: ownWrite, readIndexes }, machine));
+      const variable = this.getSnapshot(name, value, { write: ownWrite, readIndexes }, machine);
+      const isNewParameter =
+        kind === 'call' && variable.kind === 'scalar' && frame.variables.has(name);
+      variables.push(isNewParameter ? { ...variable, isChanged: true } : variable);
     };
     globals.forEach((value, name) => {
       if (!frame.scope.variables.has(name)) {
