@@ -19,7 +19,7 @@ const CELLS_PER_ROW = 3;
 /** Keeps a table within one page even if each row wraps to four lines. */
 const ROWS_PER_TABLE = 10;
 /** A lower bound on the characters that fit in one line of a cell. */
-const ANSWER_COLUMN_COUNT = 23;
+const ANSWER_COLUMN_COUNT = 22;
 const HEADING_HEIGHT = 40;
 const ROW_PADDING = 4;
 const ROW_BORDER_WIDTH = 1;
@@ -28,7 +28,7 @@ const ANSWER_KEY_CSS = `
 h2 { height: ${HEADING_HEIGHT}px; padding-top: 18px; font-size: 14px; }
 .row { display: flex; padding: ${ROW_PADDING}px 0; border-top: ${ROW_BORDER_WIDTH}px solid ${LIGHT_COLORS.outline}; }
 .cell { width: calc(100% / ${CELLS_PER_ROW}); display: flex; padding-right: 12px; }
-.cell b { width: 26px; }
+.cell b { width: 38px; padding-right: 12px; text-align: right; }
 .cell code { flex: 1; font: ${CODE_FONT}; }`;
 
 function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {

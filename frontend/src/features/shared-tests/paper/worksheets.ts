@@ -23,7 +23,7 @@ const ANSWER_BOX_HEIGHT = 56;
 const LISTING_FRAME_HEIGHT = 2 * (INNER_GAP + 1);
 
 // Lower bounds on the characters that fit in one line.
-const QUESTION_COLUMN_COUNT = 78;
+const QUESTION_COLUMN_COUNT = 72;
 const OPTION_COLUMN_COUNT = 22;
 
 // The listing's width fits the gutter and the 56 columns of the widest task.
@@ -33,15 +33,18 @@ const WORKSHEET_CSS = `
 .blank.wide { flex: 6; }
 .task { padding-top: ${TASK_GAP}px; }
 .statement { display: flex; padding-bottom: ${INNER_GAP}px; }
-.task-number { width: 26px; }
+.task-number { width: 30px; }
 .question { flex: 1; }
 .question p:first-child { font-weight: bold; }
 .language { width: 48px; text-align: right; color: ${LIGHT_COLORS.secondaryText}; }
 .columns { display: flex; align-items: flex-start; gap: 10px; }
 .listing, .answer { border: 1px solid ${LIGHT_COLORS.outline}; border-radius: 6px; }
-.listing { width: 442px; display: flex; gap: 10px; padding: ${INNER_GAP}px 0; }
-pre { font: ${CODE_FONT}; }
-.gutter { width: 21px; text-align: right; color: ${LIGHT_COLORS.secondaryText}; }
+.listing { width: 442px; display: flex; }
+pre { padding: ${INNER_GAP}px; font: ${CODE_FONT}; }
+.gutter {
+  flex: none; width: 28px; text-align: right;
+  border-right: 1px solid ${LIGHT_COLORS.border}; color: ${LIGHT_COLORS.secondaryText};
+}
 .response { flex: 1; }
 .option { display: flex; padding-bottom: ${INNER_GAP}px; }
 .option b { width: 20px; }
