@@ -5,7 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { connectDatabase } from './database/connection';
 import { registerAuthentication } from './http/authentication';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
-import { createLoggerOptions, type LogStream } from './http/logging';
+import { CompletionLogController, createLoggerOptions, type LogStream } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimit } from './http/rateLimit';
 import type { Mailer } from './mail/smtpMailer';
@@ -35,6 +35,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: options.trustProxy ?? false,
     logger: options.logStream ? createLoggerOptions(options.logStream) : false,
+    logController: new CompletionLogController(),
     frameworkErrors: handleError,
     return503OnClosing: false,
   });

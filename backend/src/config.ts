@@ -1,4 +1,8 @@
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+
+/** The path is the same from this file and from the bundle, dist/server.js. */
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 

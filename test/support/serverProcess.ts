@@ -1,13 +1,16 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const SERVER_PATH = fileURLToPath(new URL('../../backend/src/server.ts', import.meta.url));
+const BACKEND_DIRECTORY = fileURLToPath(new URL('../../backend', import.meta.url));
+
+execSync('npm run build', { cwd: BACKEND_DIRECTORY });
 
 /** Starts the release server in its own process, on a free port. */
 export async function startServerProcess(databaseUrl: string, smtpUrl: string) {
-  const child = spawn(process.execPath, ['--import', 'tsx', SERVER_PATH], {
+  const child = spawn(process.execPath, ['dist/server.js'], {
+    cwd: BACKEND_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       DATABASE_URL: databaseUrl,

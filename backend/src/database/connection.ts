@@ -1,5 +1,4 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import { isDatabaseUnavailable } from './availability';
@@ -9,8 +8,11 @@ const POOL_SIZE = 10;
 const DATABASE_TIMEOUT_MS = 8000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
-/** The database or a transaction. */
-export type Executor = PgDatabase<NodePgQueryResultHKT>;
+/** The pool, or the connection of a transaction. */
+export type Executor = NodePgDatabase;
+
+/** A connection keeps its executor, and with it its prepared queries. */
+const executorsByClient = new WeakMap<pg.PoolClient, Executor>();
 
 export function connectDatabase(
   databaseUrl: string,
@@ -34,8 +36,10 @@ export async function runTransaction<Result>(
   runQueries: (transaction: Executor) => Promise<Result>
 ): Promise<Result> {
   const client = await database.$client.connect();
+  const executor = executorsByClient.get(client) ?? drizzle(client);
+  executorsByClient.set(client, executor);
   try {
-    const result = await drizzle(client).transaction(runQueries);
+    const result = await executor.transaction(() => runQueries(executor));
     client.release();
     return result;
   } catch (error) {

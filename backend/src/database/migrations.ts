@@ -1,9 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+import { MIGRATIONS_DIRECTORY } from '../config';
 
 /** Applies pending migrations in one transaction. Instances that start together take turns. */
 export async function applyMigrations(databaseUrl: string): Promise<void> {

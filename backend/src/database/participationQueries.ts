@@ -3,22 +3,45 @@ import type {
   ParticipationOutcome,
   ParticipationRecord,
   Submission,
+  TestRecord,
   WithTasks,
 } from '@dry-run/domain';
-import { and, eq, getTableColumns, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Executor } from './connection';
-import { participations } from './tables';
+import { definePreparedQuery } from './preparedQuery';
+import { participations, tests } from './tables';
+import { testRecordColumns } from './testQueries';
 
 type ParticipationKey = Pick<ParticipationRecord, 'testId' | 'userId'>;
 type StoredParticipation = WithTasks<ParticipationRecord>;
 
 const { sequenceNumber, score, tasks, ...recordColumns } = getTableColumns(participations);
 const columnsWithTasks = { ...recordColumns, tasks };
+const HAS_KEY = and(
+  eq(participations.testId, sql.placeholder('testId')),
+  eq(participations.userId, sql.placeholder('userId'))
+);
 
-function matchKey({ testId, userId }: ParticipationKey): SQL | undefined {
-  return and(eq(participations.testId, testId), eq(participations.userId, userId));
-}
+const selectWithTest = definePreparedQuery('select_test_and_participation', executor =>
+  executor
+    .select({ test: testRecordColumns, participation: recordColumns })
+    .from(tests)
+    .leftJoin(participations, HAS_KEY)
+    .where(eq(tests.id, sql.placeholder('testId')))
+);
+const selectWithTasks = definePreparedQuery('select_participation', executor =>
+  executor.select(columnsWithTasks).from(participations).where(HAS_KEY)
+);
+const selectForUpdate = definePreparedQuery('lock_participation', executor =>
+  executor.select(columnsWithTasks).from(participations).where(HAS_KEY).for('no key update')
+);
+const updateSavedAnswers = definePreparedQuery('update_saved_answers', executor =>
+  executor
+    .update(participations)
+    .set({ savedAnswers: sql`${participations.savedAnswers} || ${sql.placeholder('answers')}` })
+    .where(and(HAS_KEY, isNull(participations.submission)))
+);
 
 export async function insertParticipation(
   executor: Executor,
@@ -27,19 +50,19 @@ export async function insertParticipation(
   await executor.insert(participations).values(participation);
 }
 
-export async function findParticipation(
+export async function findTestAndParticipation(
   executor: Executor,
   key: ParticipationKey
-): Promise<ParticipationRecord | undefined> {
-  const [row] = await executor.select(recordColumns).from(participations).where(matchKey(key));
-  return row;
+): Promise<{ test?: TestRecord; participation?: ParticipationRecord | null }> {
+  const [row] = await selectWithTest(executor).execute(key);
+  return row ?? {};
 }
 
 export async function findParticipationWithTasks(
   executor: Executor,
   key: ParticipationKey
 ): Promise<StoredParticipation | undefined> {
-  const [row] = await executor.select(columnsWithTasks).from(participations).where(matchKey(key));
+  const [row] = await selectWithTasks(executor).execute(key);
   return row;
 }
 
@@ -60,11 +83,7 @@ export async function lockParticipation(
   transaction: Executor,
   key: ParticipationKey
 ): Promise<StoredParticipation | undefined> {
-  const [row] = await transaction
-    .select(columnsWithTasks)
-    .from(participations)
-    .where(matchKey(key))
-    .for('no key update');
+  const [row] = await selectForUpdate(transaction).execute(key);
   return row;
 }
 
@@ -118,13 +137,10 @@ export function listUngradedKeys(
 /** Merges `answers` into the saved ones atomically. Returns false if a submission got in first. */
 export async function mergeSavedAnswers(
   executor: Executor,
-  participationId: string,
+  key: ParticipationKey,
   answers: AnswersByTaskId
 ): Promise<boolean> {
-  const result = await executor
-    .update(participations)
-    .set({ savedAnswers: sql`${participations.savedAnswers} || ${JSON.stringify(answers)}::jsonb` })
-    .where(and(eq(participations.id, participationId), isNull(participations.submission)));
+  const result = await updateSavedAnswers(executor).execute({ ...key, answers });
   return result.rowCount === 1;
 }
 
@@ -132,5 +148,8 @@ export async function storeSubmission(
   transaction: Executor,
   submission: Submission
 ): Promise<void> {
-  await transaction.update(participations).set({ submission }).where(matchKey(submission));
+  await transaction
+    .update(participations)
+    .set({ submission })
+    .where(eq(participations.id, submission.id));
 }

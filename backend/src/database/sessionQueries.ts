@@ -1,9 +1,17 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 
 import type { Executor } from './connection';
+import { definePreparedQuery } from './preparedQuery';
 import { sessions } from './tables';
 
 type SessionRow = typeof sessions.$inferSelect;
+
+const selectSession = definePreparedQuery('select_session', executor =>
+  executor
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+);
 
 export async function insertSession(executor: Executor, session: SessionRow): Promise<void> {
   await executor.insert(sessions).values(session);
@@ -13,7 +21,7 @@ export async function findSession(
   executor: Executor,
   tokenHash: string
 ): Promise<SessionRow | undefined> {
-  const [session] = await executor.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));
+  const [session] = await selectSession(executor).execute({ tokenHash });
   return session;
 }
 

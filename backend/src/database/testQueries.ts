@@ -1,12 +1,35 @@
 import type { TestRecord, WithTasks } from '@dry-run/domain';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Executor } from './connection';
+import { definePreparedQuery } from './preparedQuery';
 import { tests } from './tables';
 
 export type TestWithVariantKey = WithTasks<TestRecord> & { variantKey: string };
 
 const { sequenceNumber, tasks, variantKey, ...testRecordColumns } = getTableColumns(tests);
+export { testRecordColumns };
+const columnsWithTasks = { ...testRecordColumns, tasks };
+const HAS_TEST_ID = eq(tests.id, sql.placeholder('testId'));
+
+const selectTest = definePreparedQuery('select_test', executor =>
+  executor.select(testRecordColumns).from(tests).where(HAS_TEST_ID)
+);
+const selectWithTasks = definePreparedQuery('select_test_with_tasks', executor =>
+  executor
+    .select({ ...columnsWithTasks, variantKey })
+    .from(tests)
+    .where(HAS_TEST_ID)
+);
+const selectForUpdate = definePreparedQuery('lock_test', executor =>
+  executor.select(columnsWithTasks).from(tests).where(HAS_TEST_ID).for('no key update')
+);
+const selectByJoinCode = definePreparedQuery('select_test_by_join_code', executor =>
+  executor
+    .select(testRecordColumns)
+    .from(tests)
+    .where(eq(tests.joinCode, sql.placeholder('joinCode')))
+);
 
 /** Returns false, and inserts nothing, if another test has the ID or the join code. */
 export async function insertTest(
@@ -21,7 +44,7 @@ export async function findTest(
   executor: Executor,
   testId: string
 ): Promise<TestRecord | undefined> {
-  const [test] = await executor.select(testRecordColumns).from(tests).where(eq(tests.id, testId));
+  const [test] = await selectTest(executor).execute({ testId });
   return test;
 }
 
@@ -29,10 +52,7 @@ export async function findTestWithTasks(
   executor: Executor,
   testId: string
 ): Promise<TestWithVariantKey | undefined> {
-  const [test] = await executor
-    .select({ ...testRecordColumns, tasks, variantKey })
-    .from(tests)
-    .where(eq(tests.id, testId));
+  const [test] = await selectWithTasks(executor).execute({ testId });
   return test;
 }
 
@@ -40,10 +60,7 @@ export async function findTestByJoinCode(
   executor: Executor,
   joinCode: string
 ): Promise<TestRecord | undefined> {
-  const [test] = await executor
-    .select(testRecordColumns)
-    .from(tests)
-    .where(eq(tests.joinCode, joinCode));
+  const [test] = await selectByJoinCode(executor).execute({ joinCode });
   return test;
 }
 
@@ -52,11 +69,7 @@ export async function lockTest(
   transaction: Executor,
   testId: string
 ): Promise<WithTasks<TestRecord> | undefined> {
-  const [test] = await transaction
-    .select({ ...testRecordColumns, tasks })
-    .from(tests)
-    .where(eq(tests.id, testId))
-    .for('no key update');
+  const [test] = await selectForUpdate(transaction).execute({ testId });
   return test;
 }
 

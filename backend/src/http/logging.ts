@@ -1,4 +1,9 @@
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export interface LogStream {
   write(line: string): void;
@@ -26,4 +31,18 @@ export function createLoggerOptions(stream: LogStream): FastifyServerOptions['lo
       err: serializeError,
     },
   };
+}
+
+/** Logs one line per request instead of Fastify's two. */
+export class CompletionLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    reply.log.info({ ...fields, err: error ?? undefined }, 'request completed');
+  }
 }

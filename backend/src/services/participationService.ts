@@ -33,12 +33,13 @@ export async function saveAnswers(
   answers: domain.TaskAnswer[]
 ): Promise<domain.RemainingTime> {
   const { userId, now } = caller;
-  const test = await getPublishedTest(database, testId);
-  const participation = await queries.findParticipation(database, { testId, userId });
+  const key = { testId, userId };
+  const { test, participation } = await queries.findTestAndParticipation(database, key);
+  domain.assertPublishedTest(test);
   domain.assertJoined(participation);
   domain.assertCanSaveAnswers(test, participation, answers, now);
   const changes = domain.mergeAnswers({}, answers);
-  if (!(await queries.mergeSavedAnswers(database, participation.id, changes))) {
+  if (!(await queries.mergeSavedAnswers(database, key, changes))) {
     // The row was submitted, graded or deleted since it was read. A second read gives the refusal.
     return saveAnswers(database, caller, testId, answers);
   }
