@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { enterSignInCode, requestCode } from './steps/signIn';
-import { advanceTime, enterText, installFakeTimers, pressButton } from './steps/takeTest';
+import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { enterText, pressButton } from './steps/userInput';
 import { createDevice, renderApp } from './support/renderApp';
 
 installFakeTimers();

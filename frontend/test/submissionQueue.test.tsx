@@ -3,16 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { completeSignIn } from './steps/signIn';
-import {
-  advanceTime,
-  answerCorrectly,
-  finishTestOffline,
-  installFakeTimers,
-  openTab,
-  pressButton,
-  startTest,
-  submitTest,
-} from './steps/takeTest';
+import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { answerCorrectly, finishTestOffline, startTest, submitTest } from './steps/takeTest';
+import { openTab, pressButton } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 
 installFakeTimers();

@@ -1,42 +1,13 @@
 import type { TestCreation } from '@dry-run/domain';
 import type { GeneratedTask } from '@dry-run/engine';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi/createFakeApi';
 import { createFakeStore } from '../../../dev/fakeApi/fakeStore';
 import { STUDENT_EMAIL } from '../../../dev/fakeApi/testLogins';
 import { createScenarios } from '../../../test/support/scenarios';
 import { createDevice } from '../support/renderApp';
-
-/** Gives every test of the file fake timers and clocks, which `advanceTime` moves. */
-export function installFakeTimers() {
-  beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
-  afterEach(() => jest.useRealTimers());
-}
-
-/** Advances in steps, so that React runs the effects of one timeout before the next fires. */
-export async function advanceTime({ minutes = 0, seconds = 0 }) {
-  for (let second = 0; second < minutes * 60 + seconds; second++) {
-    await act(() => jest.advanceTimersByTimeAsync(1000));
-  }
-}
-
-/** Changes the phone's wall clock alone, as its user can. */
-export function shiftDeviceClock({ minutes }: { minutes: number }) {
-  jest.setSystemTime(Date.now() + minutes * 60_000);
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function openTab(name: string) {
-  await fireEventAsync.press(await screen.findByRole('tab', { name }));
-}
-
-export async function enterText(label: string, text: string) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
+import { enterText, pressButton } from './userInput';
 
 /** Publishes a test, and creates a device that is neither running nor signed in. */
 export async function createClassroom(settings: Partial<TestCreation> = {}) {
