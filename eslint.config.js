@@ -82,6 +82,8 @@ export default defineConfig(
   expoConfig,
   typescriptEslint.configs.strict,
   {
+    // Follows workspace symlinks, so that the import zones apply to package names too.
+    settings: { 'import/resolver': { node: { preserveSymlinks: false } } },
     rules: {
       curly: 'error',
       'no-nested-ternary': 'error',
@@ -109,6 +111,8 @@ export default defineConfig(
     files: ['packages/**', 'frontend/**'],
     ignores: TEST_FILES,
     rules: {
+      // A library's declaration file can make Node's globals visible to the type checker.
+      'no-restricted-globals': ['error', 'Buffer', '__dirname', '__filename'],
       'no-restricted-imports': [
         'error',
         {
