@@ -90,7 +90,7 @@ function traceRun(instance: TaskInstance, input: number[]): TraceRun {
       expression,
       result,
       isConditionTrue,
-      variables: snapshots.captureVariables(step.write, machine),
+      variables: snapshots.captureVariables(step, machine),
       callStack,
       output: machine.output,
     });
