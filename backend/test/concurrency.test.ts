@@ -67,6 +67,21 @@ it('does not let a join that a close overtook reopen the test', async () => {
   await expectRefusal(joinStudent(test.id), 'TEST_CLOSED');
 });
 
+it('keeps a grade from closing when a join in flight extends the test', async () => {
+  const { test, student, correctAnswers } = await startParticipation({ timeLimitMin: 5 });
+  await student.saveAnswers(correctAnswers.slice(0, 1));
+  clock.advanceBy({ minutes: 7 });
+  await student.getParticipation();
+
+  clock.advanceBy({ seconds: -1 });
+  await joinStudent(test.id);
+  clock.advanceBy({ minutes: 1 });
+
+  await expectRefusal(student.submitTest({ answers: correctAnswers }), 'TEST_CLOSED', {
+    submission: { score: 1 },
+  });
+});
+
 it('grades exactly the saves that were acknowledged while a submission raced them', async () => {
   const { student, correctAnswers } = await startParticipation({ count: 20 });
 

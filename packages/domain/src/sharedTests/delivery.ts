@@ -21,6 +21,11 @@ function assertNotSubmitted(
   }
 }
 
+/** A grade reveals the answers, so it stands even if a join in flight then extends `closesAt`. */
+function wasGradedBy({ submission }: ParticipationRecord, time: Date): boolean {
+  return submission !== null && new Date(submission.submittedAt) <= time;
+}
+
 export function assertCanSaveAnswers(
   test: TestRecord,
   participation: ParticipationRecord,
@@ -49,7 +54,7 @@ export function acceptSubmission(
   now: Date
 ): Submission {
   assertNotSubmitted(test, participation, now);
-  if (isTestClosed(test, now)) {
+  if (isTestClosed(test, now) || wasGradedBy(participation, now)) {
     const counted = participation.submission ?? gradeAtClosing(test, participation, now);
     throw createTestClosedError(
       test,
