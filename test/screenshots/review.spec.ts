@@ -10,6 +10,9 @@ function findDiagnosedAnswer(task) {
   return answers.find(answer => diagnoseAnswer(task, answer) !== null);
 }
 
+// A change of viewport scrolls the panes; without the animation, no picture is taken halfway.
+test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+
 test('player with a diagnosis', async ({ device, page }) => {
   await openPlayer(device, { templateId: 'for-loop/sum-of-terms', getAnswer: findDiagnosedAnswer });
   await captureScreen(page, 'player-diagnosis');

@@ -54,7 +54,10 @@ async function checkAnswer(page: Page, { options }: GeneratedTask, answer: strin
 
 /** Takes effect at the next launch. */
 export async function storePreferences(page: Page, preferences: object) {
-  await page.evaluate(json => localStorage.setItem('preferences', json), JSON.stringify(preferences));
+  await page.evaluate(
+    json => localStorage.setItem('preferences', json),
+    JSON.stringify(preferences)
+  );
 }
 
 /** Answers the first task of a new practice, and opens it in the player. */

@@ -1,5 +1,7 @@
 import type { Lang, TraceRun, TraceStep, TraceStepKind } from '@dry-run/engine';
 
+import { describeCode } from '../task/describeLine';
+
 /** A step as one sentence: `prefix`, the step's expression, `connector`, then `result`. */
 interface StepPhrase {
   prefix: string;
@@ -27,7 +29,7 @@ export function getStepPhrase({ kind, result, isConditionTrue }: TraceStep): Ste
 export function describeStep(step: TraceStep, lang: Lang): string {
   const { prefix, connector, result } = getStepPhrase(step);
   const outcome = `${connector.replace('=', 'gives')}${result}`;
-  return `Line ${step.lines.first}: ${prefix}${step.expression}${outcome}`;
+  return `Line ${step.lines.first}: ${prefix}${describeCode(step.expression, lang)}${outcome}`;
 }
 
 export function formatStepCounter(stepIndex: number, { steps }: TraceRun): string {

@@ -1,4 +1,4 @@
-import type { Trace } from '@dry-run/engine';
+import type { Diagnosis, Trace, TraceStep } from '@dry-run/engine';
 
 import { includesLine } from '../task/includesLine';
 
@@ -7,13 +7,34 @@ export interface TracePosition {
   stepIndex: number;
 }
 
-/** Returns the first step that executes `lineNumber`, or null if no run reaches it. */
-export function findFirstExecution(trace: Trace, lineNumber: number): TracePosition | null {
+function findPosition(trace: Trace, isMatch: (step: TraceStep) => boolean): TracePosition | null {
   for (const [runIndex, { steps }] of trace.runs.entries()) {
-    const stepIndex = steps.findIndex(step => includesLine(step.lines, lineNumber));
+    const stepIndex = steps.findIndex(isMatch);
     if (stepIndex >= 0) {
       return { runIndex, stepIndex };
     }
   }
   return null;
+}
+
+function isStepQuoted({ expression, variables }: TraceStep, explanation: string): boolean {
+  const assignments = variables.flatMap(variable =>
+    variable.kind === 'scalar' && variable.isChanged ? `${variable.name} = ${variable.value}` : []
+  );
+  return [expression, ...assignments].some(code => explanation.includes(`\`${code}\``));
+}
+
+/**
+ * Returns the execution of the misread line whose values `explanation` quotes, or else its first
+ * execution. Returns null if no run reaches the line.
+ */
+export function findMisreadStep(
+  trace: Trace,
+  { line, explanation }: Diagnosis
+): TracePosition | null {
+  const isOnLine = (step: TraceStep): boolean => includesLine(step.lines, line);
+  return (
+    findPosition(trace, step => isOnLine(step) && isStepQuoted(step, explanation)) ??
+    findPosition(trace, isOnLine)
+  );
 }

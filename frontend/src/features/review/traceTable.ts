@@ -1,4 +1,4 @@
-import type { TraceCell, TraceRun, TraceStep, TraceVariable } from '@dry-run/engine';
+import type { Lang, TraceArray, TraceMatrix, TraceRun, TraceStep } from '@dry-run/engine';
 
 export interface TraceColumn {
   title: string;
@@ -7,30 +7,29 @@ export interface TraceColumn {
   cells: string[];
 }
 
-function formatWrittenCell(arrayName: string, cells: readonly TraceCell[]): string {
-  const index = cells.findIndex(cell => cell.isWritten);
-  return index < 0 ? '' : `${arrayName}[${index}] = ${cells[index]?.value}`;
-}
-
-function formatChange(variable: TraceVariable): string {
-  switch (variable.kind) {
-    case 'scalar':
-      return variable.value;
-    case 'array':
-      return formatWrittenCell(variable.name, variable.cells);
-    case 'matrix':
-      return variable.rows
-        .map((cells, rowIndex) => formatWrittenCell(`${variable.name}[${rowIndex}]`, cells))
-        .join('');
+/** Returns the cell write of the current step, such as `a[0][1] = 7`, or '' if there is none. */
+function formatCellWrite(variable: TraceArray | TraceMatrix, lang: Lang): string {
+  const rows = variable.kind === 'array' ? [variable.cells] : variable.rows;
+  for (const [rowIndex, cells] of rows.entries()) {
+    const cell = cells.find(({ isWritten }) => isWritten);
+    if (cell !== undefined) {
+      const index = cells.indexOf(cell);
+      const indexes = variable.kind === 'array' ? [index] : [rowIndex, index];
+      return lang === 'pas'
+        ? `${variable.name}[${indexes.join(', ')}] := ${cell.value}`
+        : `${variable.name}[${indexes.join('][')}] = ${cell.value}`;
+    }
   }
+  return '';
 }
 
-function listVariableColumns(steps: readonly TraceStep[]): TraceColumn[] {
+function listVariableColumns(steps: readonly TraceStep[], lang: Lang): TraceColumn[] {
   const cellsByName = new Map<string, string[]>();
   steps.forEach(({ variables }, stepIndex) => {
     for (const variable of variables.filter(({ isChanged }) => isChanged)) {
       const cells = cellsByName.get(variable.name) ?? steps.map(() => '');
-      cells[stepIndex] = formatChange(variable);
+      cells[stepIndex] =
+        variable.kind === 'scalar' ? variable.value : formatCellWrite(variable, lang);
       cellsByName.set(variable.name, cells);
     }
   });
@@ -46,7 +45,7 @@ function formatActiveCall({ callStack }: TraceStep): string {
 }
 
 /** Returns the columns of the trace table of `run`, without those that stay empty. */
-export function buildTraceColumns({ steps }: TraceRun): TraceColumn[] {
+export function buildTraceColumns({ steps }: TraceRun, lang: Lang): TraceColumn[] {
   function createColumn(title: string, formatCell: (step: TraceStep) => string): TraceColumn {
     return { title, isVariable: false, cells: steps.map(formatCell) };
   }
@@ -54,7 +53,7 @@ export function buildTraceColumns({ steps }: TraceRun): TraceColumn[] {
   const columns = [
     createColumn('Line', step => String(step.lines.first)),
     createColumn('Call', formatActiveCall),
-    ...listVariableColumns(steps),
+    ...listVariableColumns(steps, lang),
     createColumn('Test', step => String(step.isConditionTrue ?? '')),
     createColumn('Returns', step => step.callStack.at(-1)?.returnValue ?? ''),
     createColumn('Output', step => (step.kind === 'output' ? (step.result ?? '') : '')),

@@ -31,21 +31,26 @@ interface ArrayCellProps {
   value: string;
   access: CellAccess;
   width: number;
+  minHeight: number;
+  fontSize: number;
 }
 
 export const ArrayCell = memo(function ArrayCell({
   value,
   access,
   width,
+  minHeight,
+  fontSize,
 }: ArrayCellProps): ReactElement {
   const colors = useThemeColors();
   return (
-    <View style={[styles.cell, { width }, getAccessStyle(access, colors)]}>
+    <View style={[styles.cell, { width, minHeight }, getAccessStyle(access, colors)]}>
       <Text
         variant="small"
         font={access === 'none' ? 'code' : 'codeBold'}
         color={access === 'written' ? 'onPrimary' : 'text'}
         isCentered
+        style={{ fontSize }}
       >
         {value}
       </Text>
@@ -79,6 +84,6 @@ export function CellLegend({ replacedValue }: { replacedValue: string | null }):
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingVertical: 3, borderWidth: 2, borderRadius: SPACING.sm },
+  cell: { justifyContent: 'center', borderWidth: 2, borderRadius: SPACING.sm },
   swatch: { width: 12, height: 12, borderWidth: 2, borderRadius: SPACING.xs },
 });

@@ -3,14 +3,16 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
-import { TEXT_VARIANTS } from '../../../../constants/typography';
 import { Row, Text } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
 import { describeVariable } from '../describeVariable';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { ArrayCell, getCellAccess } from './ArrayCell';
 
 const CELL_GAP = 3;
 const MIN_VALUE_LENGTH = 2;
+const REGULAR_CELL = { fontSize: 16, padding: 10 };
+const DENSE_CELL = { fontSize: 14, padding: 7 };
 
 export function listCells(variable: TraceArray | TraceMatrix): TraceCell[] {
   return variable.kind === 'array' ? variable.cells : variable.rows.flat();
@@ -31,7 +33,7 @@ const IndexLabel = memo(function IndexLabel(props: { index: number; width: numbe
 });
 
 interface CellLayout {
-  cellWidth: number;
+  cellSize: { width: number; minHeight: number; fontSize: number };
   nameWidth: number;
 }
 
@@ -43,7 +45,7 @@ function NameLabel({ name, width }: { name: string; width: number }): ReactEleme
   );
 }
 
-function ArrayCells({ name, cells, cellWidth, nameWidth }: TraceArray & CellLayout): ReactElement {
+function ArrayCells({ name, cells, cellSize, nameWidth }: TraceArray & CellLayout): ReactElement {
   return (
     <Row style={styles.array}>
       <View style={styles.arrayName}>
@@ -52,8 +54,8 @@ function ArrayCells({ name, cells, cellWidth, nameWidth }: TraceArray & CellLayo
       <Row canWrap style={styles.wrappingCells}>
         {cells.map((cell, index) => (
           <View key={index}>
-            <IndexLabel index={index} width={cellWidth} />
-            <ArrayCell value={cell.value} access={getCellAccess(cell)} width={cellWidth} />
+            <IndexLabel index={index} width={cellSize.width} />
+            <ArrayCell value={cell.value} access={getCellAccess(cell)} {...cellSize} />
           </View>
         ))}
       </Row>
@@ -61,14 +63,14 @@ function ArrayCells({ name, cells, cellWidth, nameWidth }: TraceArray & CellLayo
   );
 }
 
-function MatrixGrid({ name, rows, cellWidth, nameWidth }: TraceMatrix & CellLayout): ReactElement {
+function MatrixGrid({ name, rows, cellSize, nameWidth }: TraceMatrix & CellLayout): ReactElement {
   return (
     <ScrollView horizontal alwaysBounceHorizontal={false}>
       <View style={styles.cells}>
         <Row style={styles.cells}>
           <NameLabel name={name} width={nameWidth} />
           {rows[0]?.map((_cell, index) => (
-            <IndexLabel key={index} index={index} width={cellWidth} />
+            <IndexLabel key={index} index={index} width={cellSize.width} />
           ))}
         </Row>
         {rows.map((cells, rowIndex) => (
@@ -79,7 +81,7 @@ function MatrixGrid({ name, rows, cellWidth, nameWidth }: TraceMatrix & CellLayo
                 key={index}
                 value={cell.value}
                 access={getCellAccess(cell)}
-                width={cellWidth}
+                {...cellSize}
               />
             ))}
           </Row>
@@ -95,11 +97,19 @@ interface ArrayViewProps {
 
 /** An array as indexed cells, or a matrix as a grid. */
 export const ArrayView = memo(function ArrayView({ variable }: ArrayViewProps): ReactElement {
-  const fontSize = TEXT_VARIANTS.small.fontSize * useWindowDimensions().fontScale;
-  const valueLengths = listCells(variable).map(cell => cell.value.length);
+  const { fontScale } = useWindowDimensions();
+  const { fontSize, padding } = useIsShortWindow() ? DENSE_CELL : REGULAR_CELL;
+  const valueLength = Math.max(
+    MIN_VALUE_LENGTH,
+    ...listCells(variable).map(({ value }) => value.length)
+  );
   const layout: CellLayout = {
-    cellWidth: getCodeWidth(Math.max(MIN_VALUE_LENGTH, ...valueLengths), fontSize) + 15,
-    nameWidth: getCodeWidth(variable.name.length, fontSize) + SPACING.xs,
+    cellSize: {
+      width: getCodeWidth(valueLength, fontSize * fontScale) + 2 * padding,
+      minHeight: fontSize * fontScale + 2 * padding,
+      fontSize,
+    },
+    nameWidth: getCodeWidth(variable.name.length, fontSize * fontScale) + SPACING.xs,
   };
   return (
     <View

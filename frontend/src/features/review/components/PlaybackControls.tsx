@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
@@ -28,17 +28,31 @@ function getPlayAction(isPlaying: boolean, isAtEnd: boolean): { icon: IconName; 
 }
 
 export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
-  const { run, runIndex, stepIndex, isPlaying, seekTo, togglePlaying } = playback;
+  const { run, runIndex, stepIndex, isPlaying, hasNextRun, seekTo, togglePlaying } = playback;
   const colors = useThemeColors();
   const stepCount = run.steps.length;
   const isAtEnd = stepIndex === stepCount - 1;
-  const counterWidth = formatStepCounter(stepCount - 1, run).length * COUNTER_CHARACTER_WIDTH;
+  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_BAR_FONT_SCALE);
+  const counterWidth =
+    formatStepCounter(stepCount - 1, run).length * COUNTER_CHARACTER_WIDTH * fontScale;
 
   function selectStep(index: number): void {
     if (index !== stepIndex) {
       void selectionAsync();
       seekTo({ runIndex, stepIndex: index });
     }
+  }
+
+  function getForwardAction(): ComponentProps<typeof Button> {
+    if (isAtEnd && hasNextRun) {
+      return { label: 'Next run', onPress: () => seekTo({ runIndex: runIndex + 1, stepIndex: 0 }) };
+    }
+    return {
+      label: isAtEnd ? 'End' : 'Step',
+      trailingIcon: isAtEnd ? 'check' : 'chevron-right',
+      isDisabled: isAtEnd,
+      onPress: () => selectStep(stepIndex + 1),
+    };
   }
 
   return (
@@ -77,13 +91,7 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactEle
             onPress={togglePlaying}
             style={[styles.playButton, { backgroundColor: colors.fill }]}
           />
-          <Button
-            label={isAtEnd ? 'End' : 'Step'}
-            trailingIcon={isAtEnd ? 'check' : 'chevron-right'}
-            isDisabled={isAtEnd}
-            onPress={() => selectStep(stepIndex + 1)}
-            style={styles.stepButton}
-          />
+          <Button {...getForwardAction()} style={styles.stepButton} />
         </Row>
       </View>
     </ScreenFooter>

@@ -50,7 +50,7 @@ export function PlayerPanes({
       />
       {viewSwitch}
       {isTableShown ? (
-        <TraceTable playback={playback} />
+        <TraceTable playback={playback} lang={task.lang} />
       ) : (
         <ProgramState
           playback={playback}

@@ -1,8 +1,10 @@
 import type { TraceRun } from '@dry-run/engine';
-import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
+import { AutoScrollView } from '../../../components/AutoScrollView';
+import type { ContentRange } from '../../../components/scrollOffset';
 import { Column, Icon, Row, Text, Touchable, useThemeColors } from '../../../components/ui';
 import { formatInlineAnswer } from '../../task/formatInlineAnswer';
 import type { TracePosition } from '../tracePosition';
@@ -11,9 +13,10 @@ interface RunOptionProps {
   run: TraceRun;
   isSelected: boolean;
   onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-function RunOption({ run, isSelected, onPress }: RunOptionProps): ReactElement {
+function RunOption({ run, isSelected, onPress, onLayout }: RunOptionProps): ReactElement {
   const colors = useThemeColors();
   const outcome = `prints ${formatInlineAnswer(run.steps.at(-1)?.output ?? '') || 'nothing'}`;
   return (
@@ -22,6 +25,7 @@ function RunOption({ run, isSelected, onPress }: RunOptionProps): ReactElement {
       aria-checked={isSelected}
       aria-label={`${run.label}, ${outcome}`}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.option,
         { borderColor: colors.surface, backgroundColor: colors.surface },
@@ -57,8 +61,20 @@ export const RunPicker = memo(function RunPicker({
   runIndex,
   onSeek,
 }: RunPickerProps): ReactElement {
+  const [optionRanges, setOptionRanges] = useState<Record<number, ContentRange>>({});
+
+  function recordOptionLayout(index: number, { nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const range = { start: layout.x, end: layout.x + layout.width, margin: 2 * SPACING.xxl };
+    setOptionRanges(ranges => ({ ...ranges, [index]: range }));
+  }
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    <AutoScrollView
+      horizontal
+      visibleRange={optionRanges[runIndex]}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
       <Row role="radiogroup" aria-label="Input" gap="sm" style={styles.options}>
         {runs.map((run, index) => (
           <RunOption
@@ -66,10 +82,11 @@ export const RunPicker = memo(function RunPicker({
             run={run}
             isSelected={index === runIndex}
             onPress={() => onSeek({ runIndex: index, stepIndex: 0 })}
+            onLayout={event => recordOptionLayout(index, event)}
           />
         ))}
       </Row>
-    </ScrollView>
+    </AutoScrollView>
   );
 });
 

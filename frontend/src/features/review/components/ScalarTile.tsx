@@ -7,17 +7,18 @@ import { TEXT_VARIANTS } from '../../../../constants/typography';
 import { Card, Icon, Row, Text } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
 import { describeVariable } from '../describeVariable';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const VALUE_FONT_SIZE = 18;
 const ARROW_SIZE = 12;
-const ARROW_GAP = 2;
-const HORIZONTAL_PADDING = SPACING.sm;
+const ARROW_GAP = 3;
+const PADDING = 10;
 
 /** Returns the width that fits "previous → current" for two values of `valueLength` characters. */
 function getTileWidth(valueLength: number, fontScale: number): number {
   const fontSizeSum = (TEXT_VARIANTS.caption.fontSize + VALUE_FONT_SIZE) * fontScale;
   const textWidth = getCodeWidth(valueLength, fontSizeSum);
-  return textWidth + ARROW_SIZE + 2 * (ARROW_GAP + HORIZONTAL_PADDING);
+  return textWidth + ARROW_SIZE + 2 * (ARROW_GAP + PADDING);
 }
 
 interface ScalarTileProps {
@@ -34,6 +35,7 @@ export const ScalarTile = memo(function ScalarTile({
   variable,
 }: ScalarTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isDense = useIsShortWindow();
   const isChanged = variable?.isChanged ?? false;
   const valueColor = isChanged ? 'accent' : 'text';
   return (
@@ -42,7 +44,11 @@ export const ScalarTile = memo(function ScalarTile({
       role="group"
       aria-label={variable ? describeVariable(variable) : `${name} is not in use`}
       color={isChanged ? 'accentTint' : 'fill'}
-      style={[styles.tile, { flexBasis: getTileWidth(maxValueLength, fontScale) }]}
+      style={[
+        styles.tile,
+        isDense && styles.denseTile,
+        { flexBasis: getTileWidth(maxValueLength, fontScale) },
+      ]}
     >
       <Text variant="caption" font="code" color="secondaryText">
         {name}
@@ -66,11 +72,11 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     maxWidth: '100%',
-    gap: 0,
-    paddingHorizontal: HORIZONTAL_PADDING,
-    paddingVertical: 6,
+    gap: 2,
+    padding: PADDING,
     borderRadius: RADIUS.key,
   },
+  denseTile: { gap: 0, paddingVertical: SPACING.xs },
   values: { gap: ARROW_GAP },
   value: { fontSize: VALUE_FONT_SIZE },
 });

@@ -30,7 +30,14 @@ export function StepExpression({ step, lang }: StepExpressionProps): ReactElemen
         <Text font="code" style={styles.code}>
           {step.expression}
         </Text>
-        {connector}
+        <Text
+          variant="small"
+          font={connector === ' = ' ? 'code' : 'regular'}
+          color="secondaryText"
+          style={styles.sentence}
+        >
+          {connector}
+        </Text>
         <Text font="codeBold" color={getResultColor(step)} style={styles.code}>
           {result}
         </Text>

@@ -2,7 +2,7 @@ import { diagnoseAnswer, parseQuestion, type Trace } from '@dry-run/engine';
 import { memo, useMemo, type ReactElement } from 'react';
 
 import { Column, Text } from '../../../components/ui';
-import { findFirstExecution, type TracePosition } from '../tracePosition';
+import { findMisreadStep, type TracePosition } from '../tracePosition';
 import { AnswerTiles, type AnswerTilesProps } from './AnswerTiles';
 import { DiagnosisCard } from './DiagnosisCard';
 
@@ -20,7 +20,7 @@ export const TaskSummary = memo(function TaskSummary({
   const { task, answer } = tileProps;
   const given = answer?.given ?? '';
   const diagnosis = useMemo(() => diagnoseAnswer(task, given), [task, given]);
-  const position = diagnosis && findFirstExecution(trace, diagnosis.line);
+  const position = diagnosis && findMisreadStep(trace, diagnosis);
   return (
     <Column gap="sm">
       <Text role="heading" variant="heading">

@@ -1,6 +1,5 @@
 import { TOPIC_NAMES, type Trace } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import {
   Badge,
@@ -10,6 +9,7 @@ import {
   useAnnouncement,
 } from '../../../components/ui';
 import { describeStep, formatStepCounter } from '../describeStep';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { usePlayback } from '../hooks/usePlayback';
 import type { AnswerTilesProps } from './AnswerTiles';
 import { PlaybackControls } from './PlaybackControls';
@@ -18,9 +18,6 @@ import { PlayerPanes } from './PlayerPanes';
 import { ReviewHeader } from './ReviewHeader';
 import { RunPicker } from './RunPicker';
 import { TaskSummary } from './TaskSummary';
-
-/** In a shorter window the view switch moves to the header, which leaves its height to the panes. */
-const TALL_WINDOW_HEIGHT = 700;
 
 const VARIABLES_VIEW = { value: false, label: 'Variables' };
 const TABLE_VIEW = { value: true, label: 'Trace table' };
@@ -40,8 +37,7 @@ export function TracePlayer(props: TracePlayerProps): ReactElement {
   const playback = usePlayback(trace);
   const { run, runIndex, step, stepIndex, actionCount, seekTo } = playback;
   const [isTableShown, setIsTableShown] = useState(false);
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= TALL_WINDOW_HEIGHT;
+  const isSwitchInHeader = useIsShortWindow();
   const otherView = isTableShown ? VARIABLES_VIEW : TABLE_VIEW;
 
   function selectView(isTable: boolean): void {
@@ -49,13 +45,22 @@ export function TracePlayer(props: TracePlayerProps): ReactElement {
     seekTo({ runIndex, stepIndex });
   }
 
+  const viewSwitch = (
+    <SegmentedControl
+      label="View"
+      segments={[VARIABLES_VIEW, TABLE_VIEW]}
+      value={isTableShown}
+      onChange={selectView}
+      trackColor="border"
+    />
+  );
   return (
     <Screen>
       <ReviewHeader>
-        {isTall ? (
-          <Badge label={TOPIC_NAMES[task.topic]} />
-        ) : (
+        {isSwitchInHeader ? (
           <TextButton label={otherView.label} onPress={() => selectView(otherView.value)} />
+        ) : (
+          <Badge label={TOPIC_NAMES[task.topic]} />
         )}
       </ReviewHeader>
       <PlayerBody
@@ -66,17 +71,7 @@ export function TracePlayer(props: TracePlayerProps): ReactElement {
             playback={playback}
             isTableShown={isTableShown}
             maxHeight={maxHeight}
-            viewSwitch={
-              isTall && (
-                <SegmentedControl
-                  label="View"
-                  segments={[VARIABLES_VIEW, TABLE_VIEW]}
-                  value={isTableShown}
-                  onChange={selectView}
-                  trackColor="border"
-                />
-              )
-            }
+            viewSwitch={isSwitchInHeader ? null : viewSwitch}
           />
         )}
       >

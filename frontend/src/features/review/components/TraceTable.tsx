@@ -1,4 +1,4 @@
-import type { TraceRun, TraceStep } from '@dry-run/engine';
+import type { Lang, TraceRun, TraceStep } from '@dry-run/engine';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,21 +17,26 @@ import {
   type SizedColumn,
 } from './TraceTableRow';
 
-function buildSizedColumns(run: TraceRun, fontScale: number): SizedColumn[] {
+function buildSizedColumns(run: TraceRun, lang: Lang, fontScale: number): SizedColumn[] {
   const fontSize = TEXT_VARIANTS.small.fontSize * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
-  return buildTraceColumns(run).map(column => {
+  return buildTraceColumns(run, lang).map(column => {
     const { title, cells } = column;
     const maxLength = cells.reduce((length, cell) => Math.max(length, cell.length), title.length);
     return { ...column, width: getCodeWidth(maxLength, fontSize) + SPACING.md };
   });
 }
 
+interface TraceTableProps {
+  playback: Playback;
+  lang: Lang;
+}
+
 /** One row per step, as in an exam. Pressing a row seeks to its step. */
-export function TraceTable({ playback }: { playback: Playback }): ReactElement {
-  const { run, runIndex, stepIndex, seekTo } = playback;
+export function TraceTable({ playback, lang }: TraceTableProps): ReactElement {
+  const { run, runIndex, step, stepIndex, seekTo } = playback;
   const colors = useThemeColors();
   const { fontScale, height: windowHeight } = useWindowDimensions();
-  const columns = useMemo(() => buildSizedColumns(run, fontScale), [run, fontScale]);
+  const columns = useMemo(() => buildSizedColumns(run, lang, fontScale), [run, lang, fontScale]);
   const width = columns.reduce((sum, column) => sum + column.width, 0);
   const height = Math.min((run.steps.length + 1) * ROW_HEIGHT, windowHeight);
 
@@ -75,7 +80,7 @@ export function TraceTable({ playback }: { playback: Playback }): ReactElement {
               <TraceTableRow
                 columns={columns}
                 stepIndex={index}
-                isCurrent={index === stepIndex}
+                currentStep={index === stepIndex ? step : undefined}
                 onSelect={selectStep}
               />
             )}

@@ -1,3 +1,4 @@
+import type { TraceStep } from '@dry-run/engine';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -25,12 +26,14 @@ function TableCell({ width, hasDivider, ...textProps }: TableCellProps): ReactEl
     <View
       style={[styles.cell, { width, borderColor: colors.border }, hasDivider && styles.divider]}
     >
-      <Text
-        variant="small"
-        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-        isCentered
-        {...textProps}
-      />
+      {textProps.children !== '' && (
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+          isCentered
+          {...textProps}
+        />
+      )}
     </View>
   );
 }
@@ -59,20 +62,27 @@ export const TraceTableHeader = memo(function TraceTableHeader({
   );
 });
 
+function getScalarValue(step: TraceStep | undefined, name: string): string {
+  const variable = step?.variables.find(candidate => candidate.name === name);
+  return variable?.kind === 'scalar' ? variable.value : '';
+}
+
 interface TraceTableRowProps {
   columns: readonly SizedColumn[];
   stepIndex: number;
-  isCurrent: boolean;
+  /** Set only for the current row, which also shows the values that its step left unchanged. */
+  currentStep?: TraceStep;
   onSelect: (stepIndex: number) => void;
 }
 
 export const TraceTableRow = memo(function TraceTableRow({
   columns,
   stepIndex,
-  isCurrent,
+  currentStep,
   onSelect,
 }: TraceTableRowProps): ReactElement {
   const colors = useThemeColors();
+  const isCurrent = currentStep !== undefined;
   const filledCells = columns
     .filter(({ cells }) => cells[stepIndex] !== '')
     .map(({ title, cells }) => `${title} ${cells[stepIndex]}`);
@@ -93,10 +103,10 @@ export const TraceTableRow = memo(function TraceTableRow({
           key={title}
           width={width}
           hasDivider={columnIndex > 0}
-          font={isCurrent ? 'codeBold' : 'code'}
-          color={columnIndex === 0 ? 'secondaryText' : 'text'}
+          font={isCurrent && cells[stepIndex] ? 'codeBold' : 'code'}
+          color={columnIndex > 0 && cells[stepIndex] ? 'text' : 'secondaryText'}
         >
-          {cells[stepIndex]}
+          {cells[stepIndex] || getScalarValue(currentStep, title)}
         </TableCell>
       ))}
       {isCurrent && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}

@@ -9,6 +9,7 @@ export const STEP_INTERVAL_MS = 900;
 export interface Playback extends TracePosition {
   run: TraceRun;
   step: TraceStep;
+  hasNextRun: boolean;
   isPlaying: boolean;
   /** How many times `seekTo` and `togglePlaying` have been called. */
   actionCount: number;
@@ -60,5 +61,6 @@ export function usePlayback(trace: Trace): Playback {
     });
   }
 
-  return { ...state, run, step, actionCount, seekTo, togglePlaying };
+  const hasNextRun = runIndex < trace.runs.length - 1;
+  return { ...state, run, step, hasNextRun, actionCount, seekTo, togglePlaying };
 }

@@ -128,6 +128,7 @@ export function CodeListing(props: CodeListingProps): ReactElement {
       ) : (
         <AutoScrollView
           visibleRange={highlightedLines && getVerticalRange(highlightedLines, lineHeight)}
+          style={styles.verticalScrollView}
         >
           {content}
         </AutoScrollView>
@@ -139,6 +140,7 @@ export function CodeListing(props: CodeListingProps): ReactElement {
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.button },
   titleBar: { height: TITLE_BAR_HEIGHT, paddingLeft: SPACING.md },
+  verticalScrollView: { flexGrow: 0 },
   numberedLines: { flexDirection: 'row' },
   gutter: { paddingVertical: VERTICAL_PADDING },
   scrollContent: { flexGrow: 1 },
