@@ -1,4 +1,4 @@
-import { ALL_LANGUAGES, listMisconceptionAnswers, TOPIC_IDS } from '@dry-run/engine';
+import { generateTask, listMisconceptionAnswers, TEMPLATES, TOPIC_IDS } from '@dry-run/engine';
 
 import {
   answerTasks,
@@ -18,6 +18,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 function findExplainedOption(task) {
   return listMisconceptionAnswers(task).find(({ answer }) => task.options?.includes(answer))
     ?.answer;
+}
+
+function findLongestTask() {
+  const tasks = TEMPLATES.flatMap(({ id, languages }) =>
+    languages.map(lang => generateTask({ templateId: id, lang, seed: 1 }))
+  );
+  return tasks.sort((left, right) => right.code.length - left.code.length)[0];
 }
 
 test('first launch', async ({ device, page }) => {
@@ -91,8 +98,9 @@ test('choice task', async ({ page }) => {
   await captureScreen(page, 'task-incorrect');
 });
 
-test('long listing at code size 22', async ({ page }) => {
-  await selectLanguages(page, ALL_LANGUAGES);
+test('longest listing at code size 22', async ({ page }) => {
+  const { templateId, topic, lang, difficulty } = findLongestTask();
+  await selectLanguages(page, [lang]);
   await openTab(page, 'Settings');
   const slider = page.getByRole('slider', { name: 'Code size' });
   const { width, height } = await slider.boundingBox();
@@ -101,8 +109,8 @@ test('long listing at code size 22', async ({ page }) => {
   await startPractice(
     page,
     findPracticeRequest(
-      { topics: TOPIC_IDS, langs: ALL_LANGUAGES, difficulty: 3 },
-      task => task.code.split('\n').length >= 26
+      { topics: [topic], langs: [lang], difficulty },
+      task => task.templateId === templateId
     )
   );
   await captureScreen(page, 'task-long-listing');

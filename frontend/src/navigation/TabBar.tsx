@@ -29,7 +29,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
     <View style={{ backgroundColor: colors.background }}>
       <BottomPanel isBelowFooter={selectedRouteName === 'practice'}>
-        <Row role="tablist" style={CONTENT_COLUMN}>
+        <Row role="tablist" style={styles.tabs}>
           {TABS.map(({ routeName, label, icon }) => {
             const isSelected = routeName === selectedRouteName;
             return (
@@ -66,6 +66,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tabs: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.xs },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
   tile: {
     width: 52,
