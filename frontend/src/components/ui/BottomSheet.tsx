@@ -26,7 +26,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
           </Column>
           <IconButton icon="x" label="Close" onPress={onDismiss} />
         </Row>
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} style={styles.scrollView}>
           <View style={CONTENT_COLUMN}>{children}</View>
         </ScrollView>
       </BottomPanel>
@@ -36,5 +36,6 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
+  scrollView: { flexGrow: 0 },
   header: { ...CONTENT_COLUMN, padding: SPACING.sm, paddingLeft: SPACING.lg },
 });

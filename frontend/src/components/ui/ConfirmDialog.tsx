@@ -35,7 +35,11 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} onDismiss={onCancel} style={styles.overlay}>
       <Card style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     borderRadius: RADIUS.panel,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -12,9 +12,11 @@ interface FactProps {
 
 export function Fact({ icon, label }: FactProps): ReactElement {
   return (
-    <Row gap="xs" style={styles.shrinkable}>
-      <Icon name={icon} size={14} color="secondaryText" />
-      <Text variant="small" color="secondaryText" style={styles.shrinkable}>
+    <Row style={styles.fact}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={14} color="secondaryText" />
+      </View>
+      <Text variant="small" color="secondaryText" style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -22,5 +24,7 @@ export function Fact({ icon, label }: FactProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
+  fact: { flexShrink: 1, alignItems: 'flex-start', gap: 6 },
+  icon: { marginTop: 3 },
+  label: { flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export function FeedbackPanel({
     <ScreenFooter color={background}>
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
+        style={{ flexGrow: 0, maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
         contentContainerStyle={styles.content}
       >
         <Row canWrap style={styles.titleLine}>
