@@ -2,6 +2,7 @@ import { ALL_LANGUAGES, TOPIC_IDS } from '@dry-run/engine';
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_SIGN_IN_CODE, TEACHER_EMAIL } from '../../dev/fakeApi/testLogins';
+import { getButton, openTab } from '../e2e/steps/learner';
 import { closeTest, openFirstTestForm, openTest, openTestList } from '../e2e/steps/manageTests';
 import { expect, test } from '../e2e/support/fixtures';
 import type { TestBackend } from '../support/testBackend';
@@ -12,7 +13,7 @@ const LONG_TITLE =
 const LONG_NAME = 'Student 01 with a very long display name';
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).first().click();
 }
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
@@ -58,6 +59,8 @@ test.describe('the sample class', () => {
     await captureWhenVisible(page, 'Join code', 'share');
     await pressButton(page, /^Show full screen/);
     await captureWhenVisible(page, '4 working · 24 submitted', 'projector');
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.screenshot({ path: 'screenshots/teacher-projector/landscape.png' });
     await pressButton(page, 'Exit full screen');
     await pressButton(page, /^Print paper variants/);
     await captureWhenVisible(page, 'Save as PDF', 'print');
@@ -72,7 +75,7 @@ test.describe('the sample class', () => {
     await pressButton(page, /^What went wrong/);
     await captureWhenVisible(page, 'Class average', 'analysis');
     await pressButton(page, 'Go back');
-    await pressButton(page, /^Student 02/);
+    await pressButton(page, /^Student 04/);
     await captureWhenVisible(page, /^Answers$/, 'submission');
     await pressButton(page, /the correct answer is/);
     await captureWhenVisible(page, 'Their answer', 'submitted-answer');
@@ -80,7 +83,7 @@ test.describe('the sample class', () => {
 });
 
 test('first test', async ({ backend, device, page }) => {
-  await page.getByRole('tab', { name: 'Tests' }).click();
+  await openTab(page, 'Tests');
   await captureWhenVisible(page, 'Sign in to create tests', 'signed-out');
   await openTestList(page, backend);
   await captureWhenVisible(page, 'No tests yet', 'list-empty');

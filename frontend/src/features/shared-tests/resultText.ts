@@ -4,13 +4,13 @@ import { describeMisconception } from '@dry-run/engine';
 import { formatCount } from '../../formatting/formatCount';
 import { formatRoundedDuration } from '../../formatting/formatDuration';
 
-const END_REASON_LABELS = { student: null, timeout: 'time ran out', closing: 'marked at closing' };
+const END_REASON_LABELS = { student: null, timeout: 'Time ran out', closing: 'Marked at closing' };
 
 export function formatPercent(percent: number | null): string {
   return percent === null ? '—' : `${Math.round(percent)}%`;
 }
 
-/** Returns what was unusual about the way a submission ended: "time ran out", "3 min late". */
+/** Returns what was unusual about the way a submission ended: "Time ran out", "3 min late". */
 export function listSubmissionRemarks({ endedBy, lateSec }: Submission): string[] {
   const lateness = lateSec > 0 ? `${formatRoundedDuration(lateSec)} late` : null;
   return [END_REASON_LABELS[endedBy], lateness].filter(remark => remark !== null);

@@ -12,6 +12,7 @@ import { getScoreColor } from '../../../../constants/colors';
 import {
   Card,
   Column,
+  Fact,
   IconTile,
   ListGroup,
   ListRow,
@@ -41,8 +42,9 @@ function AverageCard({ results: { test } }: ResultsProps): ReactElement {
         <Column isFlexible>
           <Text variant="title">Class average</Text>
           <Text variant="small" color="secondaryText">
-            {test.title} · {formatCount(test.submittedCount, 'submission')}
+            {test.title}
           </Text>
+          <Fact icon="users" label={formatCount(test.submittedCount, 'submission')} />
         </Column>
       </Row>
     </Card>
@@ -54,6 +56,22 @@ function PercentText({ percent }: { percent: number }): ReactElement {
     <Text variant="label" font="bold">
       {formatPercent(percent)}
     </Text>
+  );
+}
+
+function TopicRow({ topic, correctPercent }: TopicSummary): ReactElement {
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={`${TOPIC_NAMES[topic]}: ${formatPercent(correctPercent)}`}
+    >
+      <TopicScoreRow
+        topic={topic}
+        score={correctPercent}
+        value={<PercentText percent={correctPercent} />}
+      />
+    </Column>
   );
 }
 
@@ -102,13 +120,8 @@ export const AnalysisSections = memo(function AnalysisSections({
       <TaskChart tasks={tasks} />
       <SectionHeader title="Correct answers by topic" />
       <ListGroup>
-        {sortByCorrectPercent(topics).map(({ topic, correctPercent }) => (
-          <TopicScoreRow
-            key={topic}
-            topic={topic}
-            score={correctPercent}
-            value={<PercentText percent={correctPercent} />}
-          />
+        {sortByCorrectPercent(topics).map(summary => (
+          <TopicRow key={summary.topic} {...summary} />
         ))}
       </ListGroup>
       <SectionHeader title="Tasks, hardest first" />

@@ -5,7 +5,8 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Column, Icon, IconTile, ListGroup, ListRow, SectionHeader } from '../../../components/ui';
+import { RadioRow } from '../../../components/RadioRow';
+import { Column, IconTile, ListGroup, ListRow, SectionHeader } from '../../../components/ui';
 import type { DateTimePickerProps } from '../../../services/dateTimePicker';
 import { useServices } from '../../../services/services';
 import { formatDateTime } from '../testText';
@@ -31,30 +32,6 @@ function getPickerDates(openUntil: string | null): PickerDates {
     initialDate: openUntil !== null && isFuture(openUntil) ? new Date(openUntil) : tomorrow,
     minimumDate: addMinutes(now, MIN_OPEN_DURATION_MIN),
   };
-}
-
-interface RadioRowProps {
-  title: string;
-  subtitle: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
-  const indicator = isSelected ? (
-    <Icon name="check-circle" size={24} color="accent" />
-  ) : (
-    <Icon name="circle" size={24} color="outline" />
-  );
-  return (
-    <ListRow
-      {...rowProps}
-      role="radio"
-      aria-checked={isSelected}
-      trailing={indicator}
-      hasChevron={false}
-    />
-  );
 }
 
 interface ClosingChoiceProps {

@@ -22,7 +22,7 @@ export function ResultCounts({ results }: { results: TestResults }): ReactElemen
   const timedOutCount = participants.filter(({ status }) => status === 'timed-out').length;
   const pendingStat =
     test.state === 'closed'
-      ? { value: String(participants.length), label: 'not submitted' }
+      ? { value: String(participants.length), label: 'missing' }
       : { value: String(test.workingCount), label: 'working' };
 
   function openParticipants(): void {

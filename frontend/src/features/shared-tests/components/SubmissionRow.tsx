@@ -1,8 +1,10 @@
 import type { Submission } from '@dry-run/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { ListRow, Text } from '../../../components/ui';
+import { SPACING } from '../../../../constants/layout';
+import { ListRow, Row, Text } from '../../../components/ui';
 import { formatDuration } from '../../../formatting/formatDuration';
 import { listSubmissionRemarks } from '../resultText';
 import { StudentAvatar } from './StudentAvatar';
@@ -16,13 +18,25 @@ export const SubmissionRow = memo(function SubmissionRow({
   submission,
 }: SubmissionRowProps): ReactElement {
   const { id, testId, displayName, score, total, durationSec } = submission;
-  const details = [formatDuration(durationSec), ...listSubmissionRemarks(submission)];
+  const duration = formatDuration(durationSec);
+  const remarks = listSubmissionRemarks(submission);
   return (
     <ListRow
-      aria-label={[displayName, `${score} of ${total}`, ...details].join(', ')}
+      aria-label={[displayName, `${score} of ${total}`, duration, ...remarks].join(', ')}
       leading={<StudentAvatar displayName={displayName} />}
       title={displayName}
-      subtitle={details.join(' · ')}
+      subtitle={
+        <Row canWrap style={styles.details}>
+          <Text variant="caption" color="secondaryText">
+            {duration}
+          </Text>
+          {remarks.map(remark => (
+            <Text key={remark} variant="caption" color="warning">
+              {remark}
+            </Text>
+          ))}
+        </Row>
+      }
       trailing={
         <Text variant="small" color="secondaryText">
           <Text variant="heading" font="bold">
@@ -34,4 +48,8 @@ export const SubmissionRow = memo(function SubmissionRow({
       onPress={() => router.navigate(`/tests/${testId}/submissions/${id}`)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  details: { columnGap: SPACING.sm },
 });

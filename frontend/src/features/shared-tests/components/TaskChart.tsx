@@ -8,7 +8,7 @@ import { Card, Column, Row, Text, useThemeColors } from '../../../components/ui'
 import { formatPercent } from '../resultText';
 
 /** The most bars whose two-digit labels fit side by side on a 320-point screen. */
-const MAX_BARS_PER_ROW = 17;
+const MAX_BARS_PER_ROW = 15;
 const SINGLE_ROW_HEIGHT = 68;
 const WRAPPED_ROW_HEIGHT = 40;
 

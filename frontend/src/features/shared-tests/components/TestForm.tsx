@@ -61,7 +61,7 @@ export function TestForm({
         <TitleField control={control} />
         {publishedTest ? (
           <>
-            {publishedTest.state === 'open' && <ClosingField control={control} />}
+            {publishedTest.state === 'open' && <ClosingField control={control} isPublished />}
             <TestSummaryCard test={publishedTest} heading="Fixed since publishing" />
             <Fact icon="info" label="To change these, duplicate the test." />
           </>

@@ -16,6 +16,7 @@ import {
   FieldError,
   ListGroup,
   ListRow,
+  Notice,
   SectionHeader,
   SegmentedControl,
   Stepper,
@@ -34,9 +35,10 @@ interface FieldProps {
 
 export function TitleField({ control }: FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'title' });
-  const { value, onChange, onBlur } = field;
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
+      ref={ref}
       label="Title"
       placeholder="For example: Loops check, 9B"
       returnKeyType="done"
@@ -156,11 +158,28 @@ export function TimeLimitField({ control }: FieldProps): ReactElement {
   );
 }
 
-export function ClosingField({ control }: FieldProps): ReactElement {
-  const { field } = useController({ control, name: 'openUntil' });
+interface ClosingFieldProps extends FieldProps {
+  isPublished?: boolean;
+}
+
+export function ClosingField({ control, isPublished = false }: ClosingFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'openUntil' });
   const timeLimitMin = useWatch({ control, name: 'timeLimitMin' });
+  const isDateRemoved = fieldState.isDirty && field.value === null;
   return (
-    <ClosingChoice timeLimitMin={timeLimitMin} openUntil={field.value} onChange={field.onChange} />
+    <>
+      <ClosingChoice
+        timeLimitMin={timeLimitMin}
+        openUntil={field.value}
+        onChange={field.onChange}
+      />
+      {isPublished && isDateRemoved && timeLimitMin > 0 && (
+        <Notice
+          title="Saving may close the test"
+          message="If everyone who has started is already out of time, it closes at once and for good."
+        />
+      )}
+    </>
   );
 }
 

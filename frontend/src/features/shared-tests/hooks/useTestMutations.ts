@@ -26,10 +26,8 @@ export function useCreateTest(): UseMutationResult<Test, Error, TestSettings> {
   const ownerId = useOwnerId();
   const [id] = useState(() => randomUUID());
   return useMutation({
-    mutationFn: settings => {
-      const creation = { ...settings, id };
-      return callWithToken(ownerId, token => apiClient.createTest(token, creation));
-    },
+    mutationFn: settings =>
+      callWithToken(ownerId, token => apiClient.createTest(token, { ...settings, id })),
     onSuccess: test => cacheSavedTest(queryClient, test),
   });
 }

@@ -13,6 +13,7 @@ import {
   ScreenFooter,
   ScreenHeader,
   SegmentedControl,
+  useThemeColors,
   type Segment,
 } from '../../../components/ui';
 import { ResultsTab } from '../components/ResultsTab';
@@ -37,10 +38,11 @@ function getInitialTab({ state, submittedCount, workingCount }: Test): TabName {
 }
 
 function TestTabs({ test }: { test: Test }): ReactElement {
+  const colors = useThemeColors();
   const [tabName, setTabName] = useState(getInitialTab(test));
   return (
     <>
-      <View style={styles.tabs}>
+      <View style={[styles.tabs, { backgroundColor: colors.background }]}>
         <SegmentedControl
           label="Section"
           segments={TAB_SEGMENTS}
@@ -111,6 +113,13 @@ export function TestScreen({ test }: { test: Test }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // Overlaps the body's top padding, so that the gap below the control stays when the body scrolls.
+  tabs: {
+    ...CONTENT_COLUMN,
+    zIndex: 1,
+    marginBottom: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
   menuButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
 });
