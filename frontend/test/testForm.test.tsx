@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTeacherDevice, pressControl } from './steps/manageTests';
 import { pressButton } from './steps/pressButton';
-import { enterText } from './steps/takeTest';
+import { enterText } from './steps/userInput';
 import { pickDateTime } from './support/deviceEvents';
 
 async function openNewTestForm() {

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleApi } from '../../dev/fakeApi/sampleClass';
 import { TEACHER_EMAIL } from '../../dev/fakeApi/testLogins';
+import { advanceTime, installFakeTimers } from './steps/fakeTimers';
 import { createTeacherDevice, pressControl } from './steps/manageTests';
-import { advanceTime, installFakeTimers, pressButton } from './steps/takeTest';
+import { pressButton } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 import { createDevice } from './support/renderApp';
 

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { formatInlineAnswer } from '../src/features/task/formatInlineAnswer';
 import { createTeacherDevice, pressControl } from './steps/manageTests';
 import { pressButton } from './steps/pressButton';
 import { pickDateTime } from './support/deviceEvents';
@@ -54,7 +55,7 @@ it('previews each task with its answer', async () => {
   await pressControl('radio', 'Tasks');
 
   for (const [index, { expected }] of tasks.entries()) {
-    const label = `The answer to task ${index + 1} is ${expected}. Step through`;
+    const label = `The answer to task ${index + 1} is ${formatInlineAnswer(expected)}. Step through`;
     expect(await screen.findByLabelText(label)).toBeVisible();
   }
 });
