@@ -2,14 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.dryrun.mobile';
 
-function assertHttpsUrl(variableName: string, value: string | undefined): void {
-  if (!/^https:\/\/[^\s/]\S*$/.test(value ?? '')) {
-    throw new Error(`${variableName} must be set to an https:// URL, received "${value ?? ''}"`);
+function parseHttpsUrl(variableName: string, value = ''): string {
+  if (!/^https:\/\/[^\s/]\S*$/.test(value)) {
+    throw new Error(`${variableName} must be set to an https:// URL, received "${value}"`);
   }
+  return value;
 }
-
-assertHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
-assertHttpsUrl('EXPO_PUBLIC_INSTALL_URL', process.env.EXPO_PUBLIC_INSTALL_URL);
 
 const config: ExpoConfig = {
   name: 'Dry Run',
@@ -41,6 +39,11 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
+  },
+  // Metro would inline these into cached modules, so a build could get an earlier build's values.
+  extra: {
+    apiUrl: parseHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL),
+    installUrl: parseHttpsUrl('EXPO_PUBLIC_INSTALL_URL', process.env.EXPO_PUBLIC_INSTALL_URL),
   },
   plugins: [
     'expo-router',

@@ -1,16 +1,21 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import { AppRoot } from './src/AppRoot';
 import { deviceServices } from './src/services/device/deviceServices';
 import { createHttpApiClient } from './src/services/httpApiClient';
 import type { Services } from './src/services/services';
 
-// app.config.ts fails the build when either variable is unset.
+/** Written by app.config.ts at build time. */
+const buildSettingsSchema = z.object({ apiUrl: z.string(), installUrl: z.string() });
+const { apiUrl, installUrl } = buildSettingsSchema.parse(Constants.expoConfig?.extra);
+
 const services: Services = {
   ...deviceServices,
-  apiClient: createHttpApiClient(process.env.EXPO_PUBLIC_API_URL as string),
-  installUrl: process.env.EXPO_PUBLIC_INSTALL_URL as string,
+  apiClient: createHttpApiClient(apiUrl),
+  installUrl,
 };
 
 function ReleaseApp(): ReactElement {
