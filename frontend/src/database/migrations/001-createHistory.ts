@@ -1,3 +1,11 @@
+const MARK_DAY_ACTIVE = `
+  DELETE FROM inactive_days WHERE owner_id = new.owner_id AND local_date = new.local_date;
+  INSERT OR IGNORE INTO inactive_days SELECT new.owner_id, date(new.local_date, '-1 day')
+  WHERE NOT EXISTS (
+    SELECT 1 FROM answers
+    WHERE owner_id = new.owner_id AND local_date = date(new.local_date, '-1 day'));
+`;
+
 // owner_id is a user ID or 'local'. Timestamps are ISO 8601 in UTC, so they sort as text.
 // There are no foreign keys: an exclusive transaction opens its own connection, where they are off.
 export const CREATE_HISTORY = `
@@ -48,6 +56,19 @@ CREATE INDEX answers_by_template ON answers (owner_id, template_id, recorded_at)
 CREATE INDEX answers_by_date ON answers (owner_id, local_date);
 CREATE INDEX diagnosed_answers ON answers (owner_id, recorded_at)
   WHERE misconception_id IS NOT NULL;
+
+-- Days without an answer, including the day before each streak, so that its length is one lookup.
+CREATE TABLE inactive_days (
+  owner_id TEXT NOT NULL,
+  local_date TEXT NOT NULL,
+  PRIMARY KEY (owner_id, local_date)
+);
+CREATE TRIGGER answer_inserted AFTER INSERT ON answers BEGIN ${MARK_DAY_ACTIVE} END;
+CREATE TRIGGER answer_transferred AFTER UPDATE OF owner_id ON answers BEGIN ${MARK_DAY_ACTIVE} END;
+CREATE TRIGGER answer_deleted AFTER DELETE ON answers BEGIN
+  INSERT OR IGNORE INTO inactive_days SELECT old.owner_id, old.local_date WHERE NOT EXISTS (
+    SELECT 1 FROM answers WHERE owner_id = old.owner_id AND local_date = old.local_date);
+END;
 
 CREATE TABLE remote_answers (
   owner_id TEXT NOT NULL,

@@ -118,4 +118,5 @@ export async function deleteAllAttempts(
     [ownerId]
   );
   await transaction.runAsync('DELETE FROM attempts WHERE owner_id = ?', [ownerId]);
+  await transaction.runAsync('DELETE FROM inactive_days WHERE owner_id = ?', [ownerId]);
 }

@@ -5,6 +5,8 @@ import {
   createMigratedDatabase,
   storePractice,
 } from '../../../test/fixtures/practiceHistory';
+import { deleteAttempt } from '../attempts/attemptQueries';
+import { transferAttempts } from '../attempts/transferAttempts';
 import { countStreakDays, loadProgressReport } from './progressQueries';
 
 /** A Wednesday. */
@@ -36,6 +38,26 @@ describe('countStreakDays', () => {
     }
 
     expect(await countStreakDays(database, 'local', NOW)).toBe(expected);
+  });
+
+  it('restarts after a day whose only attempt was deleted', async () => {
+    await storePracticeOn(9);
+    const attemptId = await storePracticeOn(10);
+    await storePracticeOn(11);
+
+    await database.runTransaction(transaction => deleteAttempt(transaction, attemptId));
+
+    expect(await countStreakDays(database, 'local', NOW)).toBe(1);
+  });
+
+  it("joins an account's days with the days that were transferred to it", async () => {
+    await storePracticeOn(9, { ownerId: 'user-1' });
+    await storePracticeOn(10);
+    await storePracticeOn(11, { ownerId: 'user-1' });
+
+    await database.runTransaction(transaction => transferAttempts(transaction, 'local', 'user-1'));
+
+    expect(await countStreakDays(database, 'user-1', NOW)).toBe(3);
   });
 
   it("separates days at midnight in the phone's time zone", async () => {

@@ -36,15 +36,12 @@ export async function countStreakDays(
   ownerId: string,
   now: Date
 ): Promise<number> {
-  const row = await reader.getFirstAsync<{ dayCount: number }>(
-    `WITH RECURSIVE streak (day) AS (
-       SELECT max(local_date) FROM answers
-       WHERE owner_id = ?1 AND local_date BETWEEN date(?2, '-1 day') AND ?2
-       UNION ALL
-       SELECT (SELECT local_date FROM answers WHERE owner_id = ?1 AND local_date = date(day, '-1 day'))
-       FROM streak WHERE day IS NOT NULL
-     )
-     SELECT count(day) AS dayCount FROM streak`,
+  const row = await reader.getFirstAsync<{ dayCount: number | null }>(
+    `SELECT julianday(last_date) - julianday((
+       SELECT max(local_date) FROM inactive_days WHERE owner_id = ?1 AND local_date < last_date
+     )) AS dayCount
+     FROM (SELECT max(local_date) AS last_date FROM answers
+           WHERE owner_id = ?1 AND local_date BETWEEN date(?2, '-1 day') AND ?2)`,
     [ownerId, formatLocalDate(now)]
   );
   return row?.dayCount ?? 0;
