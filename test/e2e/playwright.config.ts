@@ -19,7 +19,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'UTC',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    // A page launched offline has no local address, so calling the test backend needs permission.
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
