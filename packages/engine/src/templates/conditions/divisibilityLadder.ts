@@ -29,7 +29,7 @@ export const divisibilityLadder = defineTemplate({
         [`x % ${first} == 0`, [assignValue('x', '//=', first)]],
         [`x % ${second} == 0`, [assignValue('x', '+=', term)]],
       ],
-      [assignValue('x', '-=', term)]
+      [assignValue('x', '-=', `x % ${first}`)]
     ),
     createBranch(`x > ${limit}`, [assignValue('x', '-=', limit)]),
     printValues('x'),

@@ -26,7 +26,7 @@ export const ifElseUpdate = defineTemplate({
     createBranch(
       `a ${comparison} b`,
       [assignValue('a', '-=', term)],
-      [assignValue('a', '+=', 'b')]
+      [assignValue('a', '=', 'b + a * 2')]
     ),
     printValues('a'),
   ],
