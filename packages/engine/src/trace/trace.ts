@@ -63,28 +63,34 @@ export interface TraceStep {
 
 export type TraceVariable = TraceScalar | TraceArray | TraceMatrix;
 
-export interface TraceScalar {
-  kind: 'scalar';
+export interface TraceVariableBase {
   name: string;
-  value: string;
-  /** Whether this step assigned the variable. A `call` step assigns the parameters. */
+  /** The function that the variable belongs to; null for a global and in the main program. */
+  functionName: string | null;
+  /** Whether this step assigned the variable or one of its cells. */
   isChanged: boolean;
+}
+
+export interface TraceScalar extends TraceVariableBase {
+  kind: 'scalar';
+  value: string;
   /** The value that this step replaced; null if it replaced none. */
   previousValue: string | null;
 }
 
-export interface TraceArray {
-  kind: 'array';
-  name: string;
-  cells: TraceCell[];
-  isChanged: boolean;
+interface IndexedVariable extends TraceVariableBase {
+  /** The cell that this step wrote, such as `a[2][0] = 4`; null if it wrote none. */
+  cellAssignment: string | null;
 }
 
-export interface TraceMatrix {
+export interface TraceArray extends IndexedVariable {
+  kind: 'array';
+  cells: TraceCell[];
+}
+
+export interface TraceMatrix extends IndexedVariable {
   kind: 'matrix';
-  name: string;
   rows: TraceCell[][];
-  isChanged: boolean;
 }
 
 export interface TraceCell {

@@ -1,10 +1,9 @@
-import { readArray, type Machine, type Step, type Write } from '../evaluator/machine';
+import { readArray, type Frame, type Machine, type Step, type Write } from '../evaluator/machine';
 import { getCellIndex, splitRows, type ArrayValue, type Value } from '../evaluator/values';
 import type { Syntax } from '../printers/syntax';
-import type { ValueType } from '../program/tree';
 import { getVariableType } from '../program/valueTypes';
 import { printValue } from './stepText';
-import type { TraceCell, TraceVariable } from './trace';
+import type { TraceCell, TraceVariable, TraceVariableBase } from './trace';
 
 /** What one step did with one variable. */
 interface Access {
@@ -24,10 +23,25 @@ function listReadIndexes(name: string, machine: Machine): number[] {
   return cellIndexes;
 }
 
-function describeArray(
+function printCellAssignment(
   name: string,
+  { shape, cells }: ArrayValue,
+  cellIndex: number,
+  syntax: Syntax
+): string {
+  const [, columnCount] = shape;
+  const indexes =
+    columnCount === undefined
+      ? [cellIndex]
+      : [Math.floor(cellIndex / columnCount), cellIndex % columnCount];
+  return `${name}[${indexes.join(syntax.indexSeparator)}] ${syntax.assignmentOperator} ${cells[cellIndex]}`;
+}
+
+function describeArray(
+  variable: TraceVariableBase,
   array: ArrayValue,
-  { write, readIndexes }: Access
+  { write, readIndexes }: Access,
+  syntax: Syntax
 ): TraceVariable {
   const replacedValue =
     typeof write?.previousValue === 'number' ? String(write.previousValue) : null;
@@ -40,17 +54,19 @@ function describeArray(
       previousValue: isWritten ? replacedValue : null,
     };
   });
-  const isChanged = write !== null;
+  const cellIndex = write?.cellIndex ?? null;
+  const cellAssignment =
+    cellIndex === null ? null : printCellAssignment(variable.name, array, cellIndex, syntax);
   return array.shape.length === 1
-    ? { kind: 'array', name, cells, isChanged }
-    : { kind: 'matrix', name, rows: splitRows(cells, array.shape[1]), isChanged };
+    ? { ...variable, kind: 'array', cells, cellAssignment }
+    : { ...variable, kind: 'matrix', rows: splitRows(cells, array.shape[1]), cellAssignment };
 }
 
 /** Describes the variables after each step of one run, reusing those that a step did not touch. */
 export class VariableSnapshots {
   private readonly syntax: Syntax;
   private readonly cache = new Map<string, { value: Value; variable: TraceVariable }>();
-  private cachedFrame: Machine['frame'] | null = null;
+  private cachedFrame: Frame | null = null;
 
   constructor(syntax: Syntax) {
     this.syntax = syntax;
@@ -93,7 +109,7 @@ export class VariableSnapshots {
     if (!isAccessed && cached?.value === value) {
       return cached.variable;
     }
-    const variable = this.describeVariable(name, value, getVariableType(name, frame.scope), access);
+    const variable = this.describeVariable(name, value, frame, access);
     if (isAccessed) {
       this.cache.delete(name);
     } else {
@@ -105,18 +121,23 @@ export class VariableSnapshots {
   private describeVariable(
     name: string,
     value: Value,
-    type: ValueType,
+    frame: Frame,
     access: Access
   ): TraceVariable {
+    const isLocal = frame.caller !== null && frame.variables.has(name);
+    const functionName = isLocal ? frame.scope.functionName : null;
+    const isChanged = access.write !== null;
     if (typeof value === 'object') {
-      return describeArray(name, value, access);
+      return describeArray({ name, functionName, isChanged }, value, access, this.syntax);
     }
+    const type = getVariableType(name, frame.scope);
     const previousValue = access.write?.previousValue ?? null;
     return {
       kind: 'scalar',
       name,
+      functionName,
       value: printValue(value, type, this.syntax),
-      isChanged: access.write !== null,
+      isChanged,
       previousValue: previousValue === null ? null : printValue(previousValue, type, this.syntax),
     };
   }
