@@ -1,9 +1,19 @@
-import { ALL_LANGUAGES, diagnoseAnswer, listMisconceptionAnswers } from '@dry-run/engine';
+import {
+  ALL_LANGUAGES,
+  diagnoseAnswer,
+  listMisconceptionAnswers,
+  traceTask,
+} from '@dry-run/engine';
 
 import { isCellWrite, openPlayer, pressStep, storePreferences } from '../e2e/steps/tracePlayer';
 import { findLargestTask } from '../support/findLargestTask';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
+
+function countArrayCells(task) {
+  const { variables } = traceTask(task).runs[0].steps.at(-1);
+  return variables.flatMap(variable => variable.cells ?? []).length;
+}
 
 function findDiagnosedAnswer(task) {
   const answers = task.options ?? listMisconceptionAnswers(task).map(({ answer }) => answer);
@@ -69,6 +79,14 @@ test('player with the longest listing at code size 22', async ({ device, page })
   await pressStep(page, steps.length - 1);
 
   await captureScreen(page, 'player-longest-listing');
+});
+
+test('player with the longest array', async ({ device, page }) => {
+  const { templateId, lang } = findLargestTask(countArrayCells);
+  await openPlayer(device, { templateId, lang });
+  await pressStep(page, 8);
+
+  await captureScreen(page, 'player-longest-array');
 });
 
 test('player without an answer', async ({ device, page }) => {

@@ -4,7 +4,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { getOffsetShowingRange, type ContentRange } from './scrollOffset';
 
-type ScrollTrackingProps = Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
+type ScrollTrackingProps = Required<
+  Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>
+>;
 
 /** Calls `scrollTo` whenever `range` or the viewport changes. Spread the result on the scroll view. */
 export function useScrollIntoView(

@@ -1,59 +1,68 @@
-import type { Lang, TraceArray, TraceMatrix, TraceRun, TraceStep } from '@dry-run/engine';
+import type { TraceRun, TraceStep, TraceVariable } from '@dry-run/engine';
 
 export interface TraceColumn {
   title: string;
-  isVariable: boolean;
+  /** What `getVariableKey` gives for the column's variable; null for the other columns. */
+  variableKey: string | null;
   /** One per step; empty where the step changes nothing, as in an exam's trace table. */
   cells: string[];
 }
 
-/** Returns the cell write of the current step, such as `a[0][1] = 7`, or '' if there is none. */
-function formatCellWrite(variable: TraceArray | TraceMatrix, lang: Lang): string {
-  const rows = variable.kind === 'array' ? [variable.cells] : variable.rows;
-  for (const [rowIndex, cells] of rows.entries()) {
-    const cell = cells.find(({ isWritten }) => isWritten);
-    if (cell !== undefined) {
-      const index = cells.indexOf(cell);
-      const indexes = variable.kind === 'array' ? [index] : [rowIndex, index];
-      return lang === 'pas'
-        ? `${variable.name}[${indexes.join(', ')}] := ${cell.value}`
-        : `${variable.name}[${indexes.join('][')}] = ${cell.value}`;
-    }
-  }
-  return '';
+/** Tells a function's variable from others with its name: "x in f" against "x". */
+export function getVariableKey({ name, functionName }: TraceVariable): string {
+  return functionName === null ? name : `${name} in ${functionName}`;
 }
 
-function listVariableColumns(steps: readonly TraceStep[], lang: Lang): TraceColumn[] {
-  const cellsByName = new Map<string, string[]>();
+function formatChange(variable: TraceVariable): string | null {
+  if (!variable.isChanged) {
+    return null;
+  }
+  return variable.kind === 'scalar' ? variable.value : variable.cellAssignment;
+}
+
+function listVariableColumns(steps: readonly TraceStep[]): TraceColumn[] {
+  const columnsByKey = new Map<string, { name: string; cells: string[] }>();
   steps.forEach(({ variables }, stepIndex) => {
-    for (const variable of variables.filter(({ isChanged }) => isChanged)) {
-      const cells = cellsByName.get(variable.name) ?? steps.map(() => '');
-      cells[stepIndex] =
-        variable.kind === 'scalar' ? variable.value : formatCellWrite(variable, lang);
-      cellsByName.set(variable.name, cells);
+    for (const variable of variables) {
+      const change = formatChange(variable);
+      if (change !== null) {
+        const key = getVariableKey(variable);
+        const column = columnsByKey.get(key) ?? { name: variable.name, cells: steps.map(() => '') };
+        column.cells[stepIndex] = change;
+        columnsByKey.set(key, column);
+      }
     }
   });
-  return [...cellsByName].map(([title, cells]) => ({ title, isVariable: true, cells }));
+  const names = [...columnsByKey.values()].map(({ name }) => name);
+  return [...columnsByKey].map(([variableKey, { name, cells }]) => {
+    const isNameUnique = names.indexOf(name) === names.lastIndexOf(name);
+    return { title: isNameUnique ? name : variableKey, variableKey, cells };
+  });
 }
 
-function formatActiveCall({ callStack }: TraceStep): string {
+/** Returns the running call, such as `f(…, 3)`, with an ellipsis for each array argument. */
+function formatActiveCall({ callStack, variables }: TraceStep): string {
   const frame = callStack.at(-1);
   if (frame === undefined) {
     return '';
   }
-  return `${frame.functionName}(${frame.arguments.map(({ value }) => value).join(', ')})`;
+  const arrayNames = variables.filter(({ kind }) => kind !== 'scalar').map(({ name }) => name);
+  const values = frame.arguments.map(({ name, value }) =>
+    arrayNames.includes(name) ? '…' : value
+  );
+  return `${frame.functionName}(${values.join(', ')})`;
 }
 
 /** Returns the columns of the trace table of `run`, without those that stay empty. */
-export function buildTraceColumns({ steps }: TraceRun, lang: Lang): TraceColumn[] {
+export function buildTraceColumns({ steps }: TraceRun): TraceColumn[] {
   function createColumn(title: string, formatCell: (step: TraceStep) => string): TraceColumn {
-    return { title, isVariable: false, cells: steps.map(formatCell) };
+    return { title, variableKey: null, cells: steps.map(formatCell) };
   }
 
   const columns = [
     createColumn('Line', step => String(step.lines.first)),
     createColumn('Call', formatActiveCall),
-    ...listVariableColumns(steps, lang),
+    ...listVariableColumns(steps),
     createColumn('Test', step => String(step.isConditionTrue ?? '')),
     createColumn('Returns', step => step.callStack.at(-1)?.returnValue ?? ''),
     createColumn('Output', step => (step.kind === 'output' ? (step.result ?? '') : '')),

@@ -1,8 +1,9 @@
 import type { TraceArray, TraceCell, TraceMatrix } from '@dry-run/engine';
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
+import { AutoScrollView } from '../../../components/AutoScrollView';
 import { Row, Text } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
 import { describeVariable } from '../describeVariable';
@@ -65,7 +66,7 @@ function ArrayCells({ name, cells, cellSize, nameWidth }: TraceArray & CellLayou
 
 function MatrixGrid({ name, rows, cellSize, nameWidth }: TraceMatrix & CellLayout): ReactElement {
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false}>
+    <AutoScrollView horizontal cueColor="surface">
       <View style={styles.cells}>
         <Row style={styles.cells}>
           <NameLabel name={name} width={nameWidth} />
@@ -87,7 +88,7 @@ function MatrixGrid({ name, rows, cellSize, nameWidth }: TraceMatrix & CellLayou
           </Row>
         ))}
       </View>
-    </ScrollView>
+    </AutoScrollView>
   );
 }
 

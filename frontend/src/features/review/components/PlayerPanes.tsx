@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/layout';
 import { Column } from '../../../components/ui';
-import { usePreference } from '../../preferences/preferencesStore';
+import { MIN_FONT_SIZE, usePreference } from '../../preferences/preferencesStore';
 import { CodeListing } from '../../task/components/CodeListing';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { usePeakHeight } from '../hooks/usePeakHeight';
 import type { Playback } from '../hooks/usePlayback';
 import { ProgramState } from './ProgramState';
@@ -12,6 +13,7 @@ import { TraceTable } from './TraceTable';
 
 const MIN_LISTING_FRACTION = 0.34;
 const TABLE_FRACTION = 0.55;
+const DENSE_FONT_SIZE_REDUCTION = 2;
 
 interface PlayerPanesProps {
   task: GeneratedTask;
@@ -33,11 +35,12 @@ export function PlayerPanes({
   viewSwitch,
   maxHeight,
 }: PlayerPanesProps): ReactElement {
-  const fontSize = usePreference('fontSize');
+  const fontSizeReduction = useIsShortWindow() ? DENSE_FONT_SIZE_REDUCTION : 0;
+  const fontSize = Math.max(usePreference('fontSize') - fontSizeReduction, MIN_FONT_SIZE);
   const [stateHeight, recordStateLayout] = usePeakHeight();
   const switchHeight = viewSwitch ? MIN_TOUCH_SIZE + SPACING.sm : 0;
   const sharedHeight = maxHeight - switchHeight - SPACING.sm;
-  const lowerPaneHeight = isTableShown ? TABLE_FRACTION * sharedHeight : stateHeight;
+  const lowerPaneHeight = isTableShown ? TABLE_FRACTION * sharedHeight : (stateHeight ?? 0);
   return (
     <Column gap="sm" style={{ maxHeight }}>
       <CodeListing
@@ -50,7 +53,7 @@ export function PlayerPanes({
       />
       {viewSwitch}
       {isTableShown ? (
-        <TraceTable playback={playback} lang={task.lang} />
+        <TraceTable playback={playback} />
       ) : (
         <ProgramState
           playback={playback}

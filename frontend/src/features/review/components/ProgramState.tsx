@@ -1,8 +1,9 @@
 import type { Lang } from '@dry-run/engine';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { RADIUS } from '../../../../constants/layout';
+import { AutoScrollView } from '../../../components/AutoScrollView';
 import { Column } from '../../../components/ui';
 import type { Playback } from '../hooks/usePlayback';
 import { CallStackCard } from './CallStackCard';
@@ -12,7 +13,8 @@ import { VariablesCard } from './VariablesCard';
 interface ProgramStateProps {
   playback: Playback;
   lang: Lang;
-  reservedHeight: number;
+  /** Undefined until the content has been measured. */
+  reservedHeight: number | undefined;
   onContentLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -25,13 +27,7 @@ export function ProgramState({
 }: ProgramStateProps): ReactElement {
   const hasOutput = run.steps.at(-1)?.output !== '';
   return (
-    <ScrollView
-      nestedScrollEnabled
-      persistentScrollbar
-      alwaysBounceVertical={false}
-      style={styles.scrollView}
-      contentContainerStyle={{ minHeight: reservedHeight }}
-    >
+    <AutoScrollView cueColor="background" style={[styles.pane, { height: reservedHeight }]}>
       <Column gap="sm" onLayout={onContentLayout}>
         <VariablesCard run={run} step={step} lang={lang} />
         {step.callStack.length > 0 && <CallStackCard frames={step.callStack} />}
@@ -42,10 +38,10 @@ export function ProgramState({
           />
         )}
       </Column>
-    </ScrollView>
+    </AutoScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, borderRadius: RADIUS.card },
+  pane: { overflow: 'hidden', borderRadius: RADIUS.card },
 });

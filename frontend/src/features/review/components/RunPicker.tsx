@@ -72,7 +72,7 @@ export const RunPicker = memo(function RunPicker({
     <AutoScrollView
       horizontal
       visibleRange={optionRanges[runIndex]}
-      showsHorizontalScrollIndicator={false}
+      cueColor="background"
       style={styles.scrollView}
     >
       <Row role="radiogroup" aria-label="Input" gap="sm" style={styles.options}>

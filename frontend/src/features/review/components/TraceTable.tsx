@@ -1,9 +1,10 @@
-import type { Lang, TraceRun, TraceStep } from '@dry-run/engine';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { TraceRun, TraceStep } from '@dry-run/engine';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
 import { TEXT_VARIANTS } from '../../../../constants/typography';
+import { AutoScrollView } from '../../../components/AutoScrollView';
 import { useThemeColors } from '../../../components/ui';
 import { useScrollIntoView } from '../../../components/useScrollIntoView';
 import { getCodeWidth } from '../../task/codeMetrics';
@@ -17,28 +18,24 @@ import {
   type SizedColumn,
 } from './TraceTableRow';
 
-function buildSizedColumns(run: TraceRun, lang: Lang, fontScale: number): SizedColumn[] {
+function buildSizedColumns(run: TraceRun, fontScale: number): SizedColumn[] {
   const fontSize = TEXT_VARIANTS.small.fontSize * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
-  return buildTraceColumns(run, lang).map(column => {
+  return buildTraceColumns(run).map(column => {
     const { title, cells } = column;
     const maxLength = cells.reduce((length, cell) => Math.max(length, cell.length), title.length);
     return { ...column, width: getCodeWidth(maxLength, fontSize) + SPACING.md };
   });
 }
 
-interface TraceTableProps {
-  playback: Playback;
-  lang: Lang;
-}
-
 /** One row per step, as in an exam. Pressing a row seeks to its step. */
-export function TraceTable({ playback, lang }: TraceTableProps): ReactElement {
+export function TraceTable({ playback }: { playback: Playback }): ReactElement {
   const { run, runIndex, step, stepIndex, seekTo } = playback;
   const colors = useThemeColors();
   const { fontScale, height: windowHeight } = useWindowDimensions();
-  const columns = useMemo(() => buildSizedColumns(run, lang, fontScale), [run, lang, fontScale]);
+  const columns = useMemo(() => buildSizedColumns(run, fontScale), [run, fontScale]);
   const width = columns.reduce((sum, column) => sum + column.width, 0);
   const height = Math.min((run.steps.length + 1) * ROW_HEIGHT, windowHeight);
+  const [visibleHeight, setVisibleHeight] = useState(0);
 
   const listRef = useRef<FlatList<TraceStep>>(null);
   const trackingProps = useScrollIntoView(
@@ -53,18 +50,11 @@ export function TraceTable({ playback, lang }: TraceTableProps): ReactElement {
 
   return (
     <View
-      style={[
-        styles.table,
-        { height, borderColor: colors.border, backgroundColor: colors.surface },
-      ]}
+      onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
+      style={[styles.table, { height, backgroundColor: colors.surface }]}
     >
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.growing}
-      >
-        <View style={[styles.growing, { width }]}>
+      <AutoScrollView horizontal cueColor="surface" contentContainerStyle={styles.growing}>
+        <View style={[styles.growing, { width, height: visibleHeight }]}>
           <TraceTableHeader columns={columns} />
           {/* FlashList estimates unmeasured rows; getItemLayout makes a jump to any step exact. */}
           <FlatList
@@ -89,12 +79,12 @@ export function TraceTable({ playback, lang }: TraceTableProps): ReactElement {
             {...trackingProps}
           />
         </View>
-      </ScrollView>
+      </AutoScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { flexShrink: 1, overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.button },
+  table: { flexShrink: 1, overflow: 'hidden', borderRadius: RADIUS.card },
   growing: { flexGrow: 1 },
 });

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../../constants/layout';
 import { Text, useThemeColors, type TextProps } from '../../../components/ui';
-import type { TraceColumn } from '../traceTable';
+import { getVariableKey, type TraceColumn } from '../traceTable';
 
 export const ROW_HEIGHT = MIN_TOUCH_SIZE;
 
@@ -46,14 +46,14 @@ export const TraceTableHeader = memo(function TraceTableHeader({
   const colors = useThemeColors();
   return (
     <View aria-hidden style={[styles.header, { backgroundColor: colors.fill }]}>
-      {columns.map(({ title, width, isVariable }) => (
+      {columns.map(({ title, width, variableKey }) => (
         <TableCell
           key={title}
           width={width}
           hasDivider={false}
-          variant={isVariable ? 'small' : 'caption'}
-          font={isVariable ? 'codeBold' : 'semibold'}
-          color={isVariable ? 'text' : 'secondaryText'}
+          variant={variableKey ? 'small' : 'caption'}
+          font={variableKey ? 'codeBold' : 'semibold'}
+          color={variableKey ? 'text' : 'secondaryText'}
         >
           {title}
         </TableCell>
@@ -62,8 +62,8 @@ export const TraceTableHeader = memo(function TraceTableHeader({
   );
 });
 
-function getScalarValue(step: TraceStep | undefined, name: string): string {
-  const variable = step?.variables.find(candidate => candidate.name === name);
+function getScalarValue(step: TraceStep | undefined, variableKey: string | null): string {
+  const variable = step?.variables.find(candidate => getVariableKey(candidate) === variableKey);
   return variable?.kind === 'scalar' ? variable.value : '';
 }
 
@@ -98,7 +98,7 @@ export const TraceTableRow = memo(function TraceTableRow({
         isCurrent && { backgroundColor: colors.accentTint },
       ]}
     >
-      {columns.map(({ title, width, cells }, columnIndex) => (
+      {columns.map(({ title, width, cells, variableKey }, columnIndex) => (
         <TableCell
           key={title}
           width={width}
@@ -106,7 +106,7 @@ export const TraceTableRow = memo(function TraceTableRow({
           font={isCurrent && cells[stepIndex] ? 'codeBold' : 'code'}
           color={columnIndex > 0 && cells[stepIndex] ? 'text' : 'secondaryText'}
         >
-          {cells[stepIndex] || getScalarValue(currentStep, title)}
+          {cells[stepIndex] || getScalarValue(currentStep, variableKey)}
         </TableCell>
       ))}
       {isCurrent && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}

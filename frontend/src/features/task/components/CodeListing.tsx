@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import { AutoScrollView } from '../../../components/AutoScrollView';
+import { OVERFLOW_CUE_WIDTH } from '../../../components/OverflowCue';
 import type { ContentRange } from '../../../components/scrollOffset';
 import { Column, Row, Text, useThemeColors, WindowDots } from '../../../components/ui';
 import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
@@ -47,7 +48,7 @@ function getHorizontalRange(
   const endColumn = Math.max(...rangeLines.map(line => line.length));
   return {
     start: getCodeWidth(startColumn, fontSize),
-    end: getCodeWidth(endColumn, fontSize) + SPACING.md,
+    end: getCodeWidth(endColumn, fontSize) + OVERFLOW_CUE_WIDTH,
     margin: 0,
   };
 }
@@ -93,6 +94,8 @@ function NumberedLines({ code, lang, fontSize, highlightedLines }: CodeListingPr
         visibleRange={
           highlightedLines && getHorizontalRange(highlightedLines, lines, fontSize * fontScale)
         }
+        cueColor="listing"
+        style={styles.code}
         contentContainerStyle={styles.scrollContent}
       >
         <View role="list" aria-label={`${LANGUAGE_NAMES[lang]} listing`} style={styles.lines}>
@@ -128,7 +131,7 @@ export function CodeListing(props: CodeListingProps): ReactElement {
       ) : (
         <AutoScrollView
           visibleRange={highlightedLines && getVerticalRange(highlightedLines, lineHeight)}
-          style={styles.verticalScrollView}
+          cueColor="listing"
         >
           {content}
         </AutoScrollView>
@@ -140,9 +143,9 @@ export function CodeListing(props: CodeListingProps): ReactElement {
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.button },
   titleBar: { height: TITLE_BAR_HEIGHT, paddingLeft: SPACING.md },
-  verticalScrollView: { flexGrow: 0 },
   numberedLines: { flexDirection: 'row' },
   gutter: { paddingVertical: VERTICAL_PADDING },
+  code: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   lines: { flexGrow: 1, paddingVertical: VERTICAL_PADDING },
 });

@@ -8,7 +8,7 @@ export const whileLoopPrimer: PrimerDefinition = {
       text: 'A `while` loop repeats its body for as long as its test is true. If the test is false from the start, the body never runs.',
     },
     {
-      title: 'The test waits its turn',
+      title: 'A pass is not cut short',
       text: 'The test is checked only at the top of the loop. If it turns false halfway through the body, the rest of the body still runs.',
     },
     {
