@@ -2,7 +2,7 @@ import { getLiteralNumber, getLoopCondition, getLoopUpdate } from '../program/ex
 import { getElseIf } from '../program/traversal';
 import type { FunctionDefinition, Statement, StatementOf, ValueType } from '../program/tree';
 import { getVariableType } from '../program/valueTypes';
-import type { WriteContext } from './listingWriter';
+import type { ListingWriter, WriteContext } from './listingWriter';
 import { printExpression } from './printExpression';
 import { C_OPERATORS, printReturn, type Syntax } from './syntax';
 
@@ -11,7 +11,7 @@ export interface CFamilyContext extends WriteContext {
   /** Prints a name with its type, such as `int a[]`. */
   printDeclarator: (name: string, type: ValueType) => string;
   printArrayDeclaration: (declaration: StatementOf<'array-declaration'>, width: number) => string[];
-  printInput: (name: string) => string;
+  writeInput: (input: StatementOf<'input'>, writer: ListingWriter) => void;
   printOutputLines: (output: StatementOf<'output'>, context: WriteContext) => string[];
 }
 
@@ -20,6 +20,7 @@ export const C_FAMILY_SYNTAX = {
   assignmentOperator: '=',
   trueLiteral: 'true',
   falseLiteral: 'false',
+  arrayTerm: 'array',
   arrayBrackets: ['{', '}'],
   indexSeparator: '][',
   hasOverloadedDivision: true,
@@ -99,7 +100,7 @@ function writeStatement(statement: Statement, context: CFamilyContext): void {
     case 'assignment':
       return writer.writeLine(`${printAssignment(statement, context)};`, statement);
     case 'input':
-      return writer.writeLine(context.printInput(statement.name), statement);
+      return context.writeInput(statement, writer);
     case 'output':
       return writer.writeLines(context.printOutputLines(statement, context), statement);
     case 'branch':

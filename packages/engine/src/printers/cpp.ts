@@ -7,7 +7,13 @@ import {
   listFunctions,
   listInputNames,
 } from '../program/traversal';
-import { MAIN_NAME, type Program, type StatementOf, type ValueType } from '../program/tree';
+import {
+  MAIN_NAME,
+  type Program,
+  type Statement,
+  type StatementOf,
+  type ValueType,
+} from '../program/tree';
 import { getLength, getScope, getShape } from '../program/valueTypes';
 import {
   C_FAMILY_SYNTAX,
@@ -77,8 +83,37 @@ function printOutput(output: StatementOf<'output'>, context: PrintContext): stri
   return `cout << ${items.join(' << ') || 'endl'}`;
 }
 
+/** Only a program that prints once, in its last statement, leaves out `endl`. */
+function needsEndl(output: StatementOf<'output'>, program: Program): boolean {
+  if (output.terminator !== '\n' || output.values.length === 0) {
+    return false;
+  }
+  const isLastStatement = output === program.main.body[program.main.body.length - 1];
+  return !isLastStatement || countOutputs(program) > 1;
+}
+
+function countOutputs(program: Program): number {
+  const statements = listFunctions(program).flatMap(({ body }) => flattenBlock(body));
+  return statements.filter(({ kind }) => kind === 'output').length;
+}
+
+/** Consecutive inputs of `body` share one `cin`, which the first of them writes. */
+function writeInput(input: StatementOf<'input'>, body: Statement[], writer: ListingWriter): void {
+  const index = body.indexOf(input);
+  if (body[index - 1]?.kind === 'input') {
+    return;
+  }
+  const inputs: StatementOf<'input'>[] = [];
+  for (const statement of body.slice(index)) {
+    if (statement.kind !== 'input') {
+      break;
+    }
+    inputs.push(statement);
+  }
+  writer.writeSharedLine(`cin >> ${inputs.map(({ name }) => name).join(' >> ')};`, inputs);
+}
+
 function createContext(program: Program, usedLengths: number[]): CFamilyContext {
-  const lastStatement = program.main.body[program.main.body.length - 1];
   const syntax: Syntax = {
     ...C_FAMILY_SYNTAX,
     builtinPrefix: '',
@@ -92,11 +127,10 @@ function createContext(program: Program, usedLengths: number[]): CFamilyContext 
     printDeclarator: (name, type) => printDeclarator(name, type, usedLengths),
     printArrayDeclaration: (declaration, width) =>
       printArrayDeclaration(declaration, width, usedLengths),
-    printInput: name => `cin >> ${name};`,
+    writeInput: (input, writer) => writeInput(input, program.main.body, writer),
     printOutputLines: (output, context) => {
-      const needsEndl =
-        output.terminator === '\n' && output.values.length > 0 && output !== lastStatement;
-      const text = `${printOutput(output, context)}${needsEndl ? ' << endl' : ''};`;
+      const suffix = needsEndl(output, program) ? ' << endl;' : ';';
+      const text = printOutput(output, context) + suffix;
       return breakLine(text, context.writer.width, STREAM_INDENT);
     },
   };

@@ -76,7 +76,7 @@ export function printJava(program: Program): Listing {
     scope: getScope(program, MAIN_NAME),
     printDeclarator,
     printArrayDeclaration,
-    printInput: name => `int ${name} = in.nextInt();`,
+    writeInput: input => writer.writeLine(`int ${input.name} = in.nextInt();`, input),
     printOutputLines,
   };
   program.globals.forEach(global =>

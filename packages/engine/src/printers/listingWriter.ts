@@ -50,9 +50,18 @@ export class ListingWriter {
   writeLines(lines: string[], statement?: Statement): void {
     const first = this.lines.length + 1;
     lines.forEach(line => this.lines.push(this.indent + line));
-    if (statement === undefined) {
-      return;
+    if (statement !== undefined) {
+      this.recordStatement(statement, first);
     }
+  }
+
+  /** Writes one line that holds all of `statements`. */
+  writeSharedLine(text: string, statements: Statement[]): void {
+    this.writeLines([text]);
+    statements.forEach(statement => this.recordStatement(statement, this.lines.length));
+  }
+
+  private recordStatement(statement: Statement, first: number): void {
     if (this.statementLines.has(statement)) {
       throw new ProgramError(
         `one ${statement.kind} statement is used twice; call its builder again`

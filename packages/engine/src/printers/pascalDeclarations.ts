@@ -1,3 +1,4 @@
+import { flattenBlock } from '../program/traversal';
 import type { FunctionDefinition, Program, StatementOf, ValueType } from '../program/tree';
 import { getScope, getShape, getVariableType } from '../program/valueTypes';
 import { printInitializer } from './lineBreaking';
@@ -64,7 +65,9 @@ export function writeSignature(definition: FunctionDefinition, context: PascalCo
   }
   const head = `function ${heading}:`;
   const tail = `${printType(returnType, context)};`;
-  if (head.length <= writer.width && `${head} ${tail}`.length > writer.width) {
+  // With several parameter groups, writeLine breaks between two of them instead.
+  const overflowsByTail = head.length <= writer.width && `${head} ${tail}`.length > writer.width;
+  if (overflowsByTail && !head.includes(';')) {
     return writer.writeLines([head, HANGING_INDENT + tail]);
   }
   writer.writeLine(`${head} ${tail}`);
@@ -80,14 +83,25 @@ function writeArrayDeclaration(
   if (cells === null) {
     return writer.writeLines([`${head};`], declaration);
   }
+  const singleLine = `${head} = (${cells.join(', ')});`;
+  if (shape.length === 1 && singleLine.length <= writer.width) {
+    return writer.writeLines([singleLine], declaration);
+  }
   const layout = { prefix: '  ', suffix: ';', brackets: syntax.arrayBrackets, width: writer.width };
   writer.writeLines([`${head} =`, ...printInitializer(cells, shape, layout)], declaration);
 }
 
-/** Returns one line per type of the scalar locals: `s, i: integer;`. */
-function printScalarGroups({ parameters }: FunctionDefinition, context: PascalContext): string[] {
+/** Returns one line per type of the scalar locals, loop counters first: `i, s: integer;`. */
+function printScalarGroups(
+  { parameters, body }: FunctionDefinition,
+  context: PascalContext
+): string[] {
+  const counters = flattenBlock(body)
+    .filter(statement => statement.kind === 'for')
+    .map(({ counter }) => counter);
   const namesByType = new Map<ValueType, string[]>();
-  context.scope.variables.forEach((type, name) => {
+  new Set([...counters.sort(), ...context.scope.variables.keys()]).forEach(name => {
+    const type = getVariableType(name, context.scope);
     if (typeof type === 'string' && !parameters.some(parameter => parameter.name === name)) {
       namesByType.set(type, [...(namesByType.get(type) ?? []), name]);
     }

@@ -65,12 +65,14 @@ function writeBranch(branch: StatementOf<'branch'>, keyword: string, context: Wr
     return writeClosedBody(thenBody, context);
   }
   writeBody(thenBody, context, opensBlock ? ';' : '');
-  const elseKeyword = opensBlock ? 'end else' : 'else';
+  if (opensBlock) {
+    context.writer.writeLine('end');
+  }
   const elseIf = getElseIf(branch);
   if (elseIf !== null) {
-    return writeBranch(elseIf, `${elseKeyword} if`, context);
+    return writeBranch(elseIf, 'else if', context);
   }
-  context.writer.writeLine(elseBody.length > 1 ? `${elseKeyword} begin` : elseKeyword);
+  context.writer.writeLine(elseBody.length > 1 ? 'else begin' : 'else');
   writeClosedBody(elseBody, context);
 }
 

@@ -60,6 +60,7 @@ export function createPascalSyntax({ functions }: Program): Syntax {
     assignmentOperator: ':=',
     trueLiteral: 'true',
     falseLiteral: 'false',
+    arrayTerm: 'array',
     arrayBrackets: ['(', ')'],
     builtinPrefix: '',
     indexSeparator: ', ',

@@ -62,6 +62,21 @@ function printUnary({ operator, operand }: ExpressionOf<'unary'>, context: Print
   return { text: text + printOperand(operand, PRECEDENCE.primary, context), precedence };
 }
 
+/** Returns `a, b, c` for `max(a, max(b, c))` where the language allows it. */
+function listBuiltinArguments(
+  { name, args }: ExpressionOf<'builtin'>,
+  syntax: Syntax
+): Expression[] {
+  if (!syntax.hasVariadicMinMax || name === 'abs') {
+    return args;
+  }
+  return args.flatMap(argument =>
+    argument.kind === 'builtin' && argument.name === name
+      ? listBuiltinArguments(argument, syntax)
+      : argument
+  );
+}
+
 function printPrimary(
   expression: Exclude<Expression, { kind: 'binary' | 'unary' }>,
   context: PrintContext
@@ -77,7 +92,7 @@ function printPrimary(
     case 'length':
       return syntax.printLength(expression, scope);
     case 'builtin':
-      return `${syntax.builtinPrefix}${expression.name}(${printList(expression.args, context)})`;
+      return `${syntax.builtinPrefix}${expression.name}(${printList(listBuiltinArguments(expression, syntax), context)})`;
     case 'call':
       return `${expression.name}(${printList(expression.args, context)})`;
   }

@@ -16,6 +16,8 @@ import {
   printArray,
   printMatrix,
   printValues,
+  readInput,
+  returnValue,
 } from '../templates/authoring';
 
 function printCode(items, lang) {
@@ -32,6 +34,9 @@ describe('expressions', () => {
     ['py', 'x - (x - 1)', 'print(x - (x - 1))'],
     ['py', '(x < 1) == (x < 2)', 'print((x < 1) == (x < 2))'],
     ['py', '!(x < 1) == true', 'print((not (x < 1)) == True)'],
+    ['py', 'max(x, max(1, 2))', 'print(max(x, 1, 2))'],
+    ['py', 'min(x, max(1, 2))', 'print(min(x, max(1, 2)))'],
+    ['cpp', 'max(x, max(1, 2))', 'cout << max(x, max(1, 2));'],
     ['cpp', 'x < 1', 'cout << (x < 1);'],
     ['cpp', 'x / 2', 'cout << x / 2.0;'],
     ['java', '(x + 1) / x', 'println((double) (x + 1) / x);'],
@@ -90,7 +95,7 @@ describe('branches', () => {
       [createBranch('x > 2', [printValues(1)])],
       [printValues(2)]
     );
-    expect(printWithX(branch, 'pas')).toContain('writeln(1);\n  end else\n');
+    expect(printWithX(branch, 'pas')).toContain('writeln(1);\n  end\n  else\n');
   });
 
   it('breaks a long Python condition inside parentheses', () => {
@@ -101,7 +106,43 @@ describe('branches', () => {
   });
 });
 
+describe('C++ streams', () => {
+  it('reads consecutive inputs with one cin', () => {
+    const items = [readInput('a'), readInput('b'), printValues('a'), readInput('c')];
+    const question = { kind: 'matching-input-count', inputs: [[1, 2, 3]], output: '1' };
+    expect(createTestInstance(items, 'cpp', question).listing.code).toBe(
+      'int a, b, c;\ncin >> a >> b;\ncout << a << endl;\ncin >> c;'
+    );
+  });
+
+  it('ends each of several printed lines with endl', () => {
+    expect(printCode([printValues(1), printValues(2)], 'cpp')).toBe(
+      'cout << 1 << endl;\ncout << 2 << endl;'
+    );
+  });
+});
+
 describe('declarations', () => {
+  it('declares loop counters first in Pascal', () => {
+    const loop = createForLoop({ counter: 'i', start: 1, end: 3 }, [printValues('i')]);
+    expect(printWithX(loop, 'pas')).toContain('var i, x: integer;');
+  });
+
+  it('keeps a short Pascal array on one line', () => {
+    expect(printCode([declareArray('a', [4, 8])], 'pas')).toContain(
+      'a: array[0..1] of integer = (4, 8);'
+    );
+  });
+
+  it('breaks a long Pascal heading between its parameter groups', () => {
+    const items = [
+      defineFunction('f', ['c', 'x'], [returnValue('c[x]')]),
+      declareArray('a', [4, 8]),
+      printValues('f(a, 0)'),
+    ];
+    expect(printCode(items, 'pas')).toContain('(c: array of integer;\n    x: integer): integer;');
+  });
+
   it('uses longint in Pascal when a result exceeds 16 bits', () => {
     expect(printWithX(printValues('x * 10000'), 'pas')).toContain('var x: longint;');
   });

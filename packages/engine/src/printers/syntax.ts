@@ -23,10 +23,14 @@ export interface Syntax {
   assignmentOperator: string;
   trueLiteral: string;
   falseLiteral: string;
+  /** What the language's textbooks call an array. */
+  arrayTerm: 'array' | 'list';
   /** The brackets of an array initialiser. */
   arrayBrackets: readonly [string, string];
   /** Precedes `abs`, `min` and `max`. */
   builtinPrefix: string;
+  /** Whether `min` and `max` take more than two arguments. */
+  hasVariadicMinMax?: true;
   /** Separates the two indexes of a matrix element. */
   indexSeparator: string;
   /** Whether `/` between two integers needs a real operand to keep the fraction. */
