@@ -106,8 +106,11 @@ function createSmallestInputCheck(
 const CHECKS_BY_PROMPT: [RegExp, (task: GeneratedTask, ...groups: string[]) => AnswerCheck][] = [
   [/^What will be printed\?/, createOutputCheck],
   [/^What (?:is|are) the final values? of (.+)\?/, createFinalValuesCheck],
-  [/^What does the array (\w+) hold at the end\?/, createFinalArrayCheck],
-  [/^Which values does (\w+) take, in order\?/, createValueSequenceCheck],
+  [/^What does the (?:array|list) (\w+) hold at the end\?/, createFinalArrayCheck],
+  [
+    /^Which values does (\w+) take, in order, including its starting value\?/,
+    createValueSequenceCheck,
+  ],
   [/^How many times is (\w+) called, counting the first call\?/, createCallCountCheck],
   [/^How many times does line (\d+) run\?/, createLineCountCheck],
   [/^For how many of these inputs is (.+) printed\?/, createMatchingInputCheck],

@@ -6,6 +6,7 @@ import {
   createBranch,
   createForLoop,
   createWhileLoop,
+  declareArray,
   declareVariable,
   defineFunction,
   markCounted,
@@ -52,6 +53,16 @@ describe('output', () => {
 });
 
 describe('final-value', () => {
+  it.each([
+    ['py', 'list'],
+    ['java', 'array'],
+  ])('in %s, uses the term %s', (lang, term) => {
+    const question = { kind: 'final-value', variables: ['a'] };
+    expect(solveQuestion(question, [declareArray('a', [1, 2])], lang).prompt).toBe(
+      `What does the ${term} a hold at the end?`
+    );
+  });
+
   it('lists the variables in the order asked', () => {
     const items = [declareVariable('a', 1), declareVariable('b', 2)];
     expect(solveQuestion({ kind: 'final-value', variables: ['b', 'a'] }, items)).toMatchObject({
@@ -96,6 +107,12 @@ describe('execution-count', () => {
 
 describe('value-sequence', () => {
   const question = { kind: 'value-sequence', variable: 'x' };
+
+  it('asks for the initial value in the prompt, which a choice task shows too', () => {
+    expect(solveQuestion(question, buildDoubling()).prompt).toContain(
+      'including its starting value'
+    );
+  });
 
   it('starts with the initial value', () => {
     expect(solveQuestion(question, buildDoubling()).expected).toBe('1 2 4 8');

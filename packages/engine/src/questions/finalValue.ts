@@ -1,6 +1,7 @@
 import type { RunResult } from '../evaluator/runProgram';
 import type { Semantics } from '../evaluator/semantics';
 import { formatValue, type Value } from '../evaluator/values';
+import type { Syntax } from '../printers/syntax';
 import { ProgramError } from '../program/programError';
 import type { Program } from '../program/tree';
 import { getShape } from '../program/valueTypes';
@@ -13,7 +14,8 @@ function getFinalValue(name: string, { variables, globals }: RunResult): Value |
 
 function describeVariables(
   names: string[],
-  dimensionCount: number
+  dimensionCount: number,
+  { arrayTerm }: Syntax
 ): { prompt: string; answerHint?: string } {
   const lastName = names[names.length - 1];
   if (names.length > 1) {
@@ -27,7 +29,7 @@ function describeVariables(
   }
   const order = dimensionCount === 1 ? 'in order' : 'row by row';
   return {
-    prompt: `What does the array ${lastName} hold at the end?`,
+    prompt: `What does the ${arrayTerm} ${lastName} hold at the end?`,
     answerHint: `Write only its values, ${order}, separated by spaces.`,
   };
 }
@@ -53,6 +55,6 @@ export function createFinalValueSolver(
         .map(({ name, type }) => formatValue(getFinalValue(name, result), type, semantics))
         .join(' ');
     },
-    describeQuestion: () => describeVariables(question.variables, dimensionCount),
+    describeQuestion: ({ syntax }) => describeVariables(question.variables, dimensionCount, syntax),
   };
 }

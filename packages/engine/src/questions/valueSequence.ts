@@ -40,8 +40,9 @@ export function createValueSequenceSolver(
         .map(value => formatValue(value, type, semantics))
         .join(' '),
     describeQuestion: () => ({
-      prompt: `Which values does ${variable} take, in order?`,
-      answerHint: `Include its starting value. ${SEPARATOR_HINT}`,
+      // The starting value decides the answer, and a multiple-choice task shows no hint.
+      prompt: `Which values does ${variable} take, in order, including its starting value?`,
+      answerHint: SEPARATOR_HINT,
     }),
   };
 }
