@@ -4,5 +4,6 @@ export * from '../program/compositeBuilders';
 export { ALL_LANGUAGES } from '../task';
 export { defineTemplate } from './defineTemplate';
 export { isSorted } from './drawPredicates';
+export { sortAscending } from './sortAscending';
 
 export const LANGUAGES_WITHOUT_PASCAL = ['py', 'cpp', 'java'] as const;
