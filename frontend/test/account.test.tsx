@@ -4,10 +4,11 @@ import { screen } from '@testing-library/react-native';
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { startPractice } from '../src/features/practice/practiceQueries';
 import { LOCAL_OWNER_ID } from '../src/features/session/ownerId';
-import { completeSignIn, signIn } from './steps/signIn';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
+import { completeSignIn, signIn } from './steps/signIn';
 import { createClassroom, finishTestOffline, startTest, submitTest } from './steps/takeTest';
-import { enterText, openTab, pressButton } from './steps/userInput';
+import { enterText, openTab } from './steps/userInput';
 import { renderApp } from './support/renderApp';
 
 installFakeTimers();
@@ -31,7 +32,7 @@ describe('signing in', () => {
   it('adds local practice to the account on request', async () => {
     await signInWithLocalPractice();
 
-    await pressButton('Add to account');
+    await pressButton('Add it');
 
     expect(await screen.findByText('Continue practice')).toBeVisible();
   });

@@ -1,12 +1,14 @@
-import { createJoinLink } from '@dry-run/domain';
+import { ApiError, createJoinLink } from '@dry-run/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
-import { completeSignIn } from './steps/signIn';
 import { installFakeTimers } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
+import { completeSignIn } from './steps/signIn';
 import { answerCorrectly, createClassroom, startTest } from './steps/takeTest';
-import { enterText, pressButton } from './steps/userInput';
+import { enterText } from './steps/userInput';
 import { scanQrCode } from './support/deviceEvents';
+import { renderApp } from './support/renderApp';
 
 installFakeTimers();
 
@@ -32,6 +34,25 @@ describe('before sign-in', () => {
     await enterText('Join code', test.joinCode);
 
     expect(await screen.findByText('This test is closed')).toBeVisible();
+  });
+
+  it('shows "Connection needed" as soon as Join opens offline', async () => {
+    await renderApp({ initialUrl: '/join', isConnected: false });
+
+    expect(await screen.findByText('Connection needed')).toBeVisible();
+  });
+
+  it('offers a retry when the request times out on a connected network', async () => {
+    const { device, test } = await openJoin();
+    jest
+      .spyOn(device.apiClient, 'getTestByCode')
+      .mockRejectedValueOnce(new ApiError('TIMEOUT', 'No response within 10000 ms'));
+    await enterText('Join code', test.joinCode);
+    await screen.findByText('Connection needed');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Loops check')).toBeVisible();
   });
 
   it('asks for the rest of an incomplete code', async () => {

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
 import {
   answerCorrectly,
   finishTestOffline,
@@ -10,7 +11,7 @@ import {
   submitTest,
   type Classroom,
 } from './steps/takeTest';
-import { openTab, pressButton } from './steps/userInput';
+import { openTab } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 
 installFakeTimers();

@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 
 import * as codeListingModule from '../src/features/task/components/CodeListing';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
 import { answerCorrectly, startTest, startTypedTask, submitTest } from './steps/takeTest';
-import { enterText, pressButton } from './steps/userInput';
+import { enterText } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 
 installFakeTimers();

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
-import { enterSignInCode, requestCode } from './steps/signIn';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
-import { enterText, pressButton } from './steps/userInput';
+import { pressButton } from './steps/pressButton';
+import { enterSignInCode, requestCode } from './steps/signIn';
+import { enterText } from './steps/userInput';
 import { createDevice, renderApp } from './support/renderApp';
 
 installFakeTimers();

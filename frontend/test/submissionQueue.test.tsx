@@ -2,10 +2,11 @@ import { ApiError } from '@dry-run/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
-import { completeSignIn } from './steps/signIn';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
+import { completeSignIn } from './steps/signIn';
 import { answerCorrectly, finishTestOffline, startTest, submitTest } from './steps/takeTest';
-import { openTab, pressButton } from './steps/userInput';
+import { openTab } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 
 installFakeTimers();
@@ -38,6 +39,17 @@ describe('a queued submission', () => {
     await advanceTime({ seconds: 1 });
 
     expect(await listSubmissions()).toHaveLength(1);
+  });
+
+  it('is delivered on reconnect after a relaunch offline', async () => {
+    const { device, listSubmissions } = await finishTestOffline();
+    await device.launchApp();
+    await screen.findByText('Test waiting to send');
+
+    await device.networkStatus.setConnected(true);
+    await advanceTime({ seconds: 1 });
+
+    expect(await listSubmissions()).toMatchObject([{ score: 1 }]);
   });
 
   it('is delivered on return to the foreground', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { advanceTime, installFakeTimers, shiftDeviceClock } from './steps/fakeTimers';
+import { pressButton } from './steps/pressButton';
 import {
   answerCorrectly,
   createClassroom,
@@ -9,7 +10,6 @@ import {
   startTest,
   startTypedTask,
 } from './steps/takeTest';
-import { pressButton } from './steps/userInput';
 import { setAppState } from './support/deviceEvents';
 
 installFakeTimers();

@@ -14,7 +14,9 @@ export function StepHeading({
       <Text role="heading" variant="display">
         {title}
       </Text>
-      <Text color="secondaryText">{children}</Text>
+      <Text variant="small" color="secondaryText">
+        {children}
+      </Text>
     </Column>
   );
 }

@@ -7,7 +7,8 @@ import { createFakeStore } from '../../../dev/fakeApi/fakeStore';
 import { STUDENT_EMAIL } from '../../../dev/fakeApi/testLogins';
 import { createScenarios } from '../../../test/support/scenarios';
 import { createDevice } from '../support/renderApp';
-import { enterText, pressButton } from './userInput';
+import { pressButton } from './pressButton';
+import { enterText } from './userInput';
 
 /** Publishes a test, and creates a device that is neither running nor signed in. */
 export async function createClassroom(settings: Partial<TestCreation> = {}) {

@@ -1,9 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export async function openTab(name: string) {
   await fireEventAsync.press(await screen.findByRole('tab', { name }));
 }

@@ -77,7 +77,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     <>
       <ScreenBody>
         <StepHeading title="Check your email">
-          Enter the code we sent to <Text font="semibold">{email}</Text>. It works for{' '}
+          Enter the code we sent to <Text variant="label">{email}</Text>. It works for{' '}
           {SIGN_IN_CODE_LIFETIME_MIN} minutes.
         </StepHeading>
         <CodeInput

@@ -24,7 +24,7 @@ export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
     <>
       <ScreenBody>
         <StepHeading title="You’re signed in">
-          Your account is <Text font="semibold">{email}</Text>.
+          Your account is <Text variant="label">{email}</Text>.
         </StepHeading>
         <EmptyState
           icon="upload-cloud"
@@ -42,7 +42,7 @@ export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
             onPress={onDone}
           />
           <Button
-            label="Add to account"
+            label="Add it"
             isLoading={progressImport.isPending}
             onPress={() => progressImport.mutate(undefined, { onSuccess: onDone })}
           />

@@ -1,12 +1,12 @@
 import { JOIN_CODE_LENGTH, normalizeJoinCode } from '@dry-run/domain';
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { onlineManager, useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
 import { CodeInput } from '../../../components/CodeInput';
 import { StepHeading } from '../../../components/StepHeading';
 import { Button, ScreenBody, ScreenFooter } from '../../../components/ui';
 import { useServices } from '../../../services/services';
-import { CameraRefusalNotice, JoinErrorNotice } from './JoinNotices';
+import { CameraRefusalNotice, JoinErrorNotice, OfflineNotice } from './JoinNotices';
 import { ScanStep } from './ScanStep';
 
 interface JoinCodeStepProps {
@@ -17,6 +17,7 @@ interface JoinCodeStepProps {
 
 export function JoinCodeStep({ code, lookup, onChange }: JoinCodeStepProps): ReactElement {
   const { qrScanner } = useServices();
+  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
   const permissionRequest = useMutation({ mutationFn: () => qrScanner.requestPermission() });
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -63,7 +64,8 @@ export function JoinCodeStep({ code, lookup, onChange }: JoinCodeStepProps): Rea
           autoComplete="off"
           returnKeyType="go"
         />
-        {lookup.isError && <JoinErrorNotice error={lookup.error} />}
+        {!isOnline && <OfflineNotice />}
+        {isOnline && lookup.isError && <JoinErrorNotice error={lookup.error} />}
         {(permissionRequest.isSuccess || permissionRequest.isError) && (
           <CameraRefusalNotice isBlocked={permissionRequest.data === 'blocked'} />
         )}

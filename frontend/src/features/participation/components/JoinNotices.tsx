@@ -4,8 +4,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/ui';
-import { describeError } from '../../session/describeError';
+import { describeError, describeErrorCode } from '../../session/describeError';
 import { useSession } from '../../session/sessionStore';
+
+export function OfflineNotice(): ReactElement {
+  return (
+    <Notice
+      {...describeErrorCode('NO_CONNECTION')}
+      message="Connect to Wi-Fi or mobile data to join. Practice still works offline."
+    />
+  );
+}
 
 export function JoinErrorNotice({ error }: { error: unknown }): ReactElement {
   const { token } = useSession();
@@ -20,12 +29,7 @@ export function JoinErrorNotice({ error }: { error: unknown }): ReactElement {
     );
   }
   if (hasErrorCode(error, 'NO_CONNECTION')) {
-    return (
-      <Notice
-        {...description}
-        message="Connect to Wi-Fi or mobile data to join. Practice still works offline."
-      />
-    );
+    return <OfflineNotice />;
   }
   if (hasErrorCode(error, 'TEST_CLOSED') && token === null) {
     return (

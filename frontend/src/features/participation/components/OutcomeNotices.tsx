@@ -47,7 +47,7 @@ export function RevealNotice({ participation }: NoticeProps): ReactElement | nul
             tone="accent"
             icon="eye-off"
             title="Answers appear when the test closes"
-            message="The whole class has the same tasks. They count toward your rating from then."
+            message="The whole class has the same tasks. Your rating will include them after that."
             action={
               error
                 ? undefined

@@ -11,6 +11,7 @@ import { TimerBadge } from './TimerBadge';
 function ParticipationRow({ participation }: { participation: StoredParticipation }): ReactElement {
   const { testId, title, status, timer } = participation;
   const { headline, icon, tone } = useDeliveryState(participation);
+  const hasTimer = status === 'running' && timer.remainingMs !== null;
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
@@ -21,7 +22,8 @@ function ParticipationRow({ participation }: { participation: StoredParticipatio
           {title}
         </Text>
       }
-      trailing={status === 'running' && <TimerBadge timer={timer} />}
+      value={hasTimer && <TimerBadge timer={timer} />}
+      hasChevron={!hasTimer}
       onPress={() => router.navigate(`/participations/${testId}`)}
     />
   );

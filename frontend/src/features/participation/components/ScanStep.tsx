@@ -34,19 +34,22 @@ export function ScanStep({ onScan, onCancel }: ScanStepProps): ReactElement {
   return (
     <>
       <ScreenBody>
-        <StepHeading title="Scan the QR code">Point the camera at your teacher’s code.</StepHeading>
+        {hasSeenOtherCode ? (
+          <Notice
+            title="That QR code is not a Dry Run test"
+            message="Scan the one beside the join code."
+          />
+        ) : (
+          <StepHeading title="Scan the QR code">
+            Point the camera at your teacher’s code.
+          </StepHeading>
+        )}
         <View style={[styles.preview, { backgroundColor: colors.ink }]}>
           <ScannerView onScan={handleScan} />
           <View style={[styles.frame, { borderColor: colors.onBrand }]} />
         </View>
       </ScreenBody>
       <ScreenFooter>
-        {hasSeenOtherCode && (
-          <Notice
-            title="That QR code is not a Dry Run test"
-            message="Scan the one beside the join code."
-          />
-        )}
         <Button label="Type the code instead" variant="secondary" onPress={onCancel} />
       </ScreenFooter>
     </>

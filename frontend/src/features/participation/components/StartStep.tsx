@@ -13,7 +13,6 @@ import {
   ListRow,
   ScreenBody,
   ScreenFooter,
-  TextButton,
   TextField,
 } from '../../../components/ui';
 import { useServices } from '../../../services/services';
@@ -29,7 +28,7 @@ function TestRules({ isTimed }: { isTimed: boolean }): ReactElement {
       {isTimed && (
         <ListRow
           leading={<IconTile icon="clock" />}
-          title="The timer starts with Start"
+          title="The timer begins when you start"
           subtitle="It keeps running if you leave the app"
         />
       )}
@@ -56,7 +55,10 @@ export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement 
     resolver: zodResolver(joinRequestSchema),
     values: { displayName: useProfile().displayName },
   });
-  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'displayName' });
   const start = useMutation({
     mutationFn: ({ displayName }: JoinRequest) =>
       startTest(apiClient, { ownerId, testId: test.id }, displayName),
@@ -73,12 +75,13 @@ export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement 
         {isSignedIn && (
           <Card>
             <TextField
+              ref={ref}
               label="Display name"
               hint="Your teacher sees this name with your result."
               placeholder="Your name"
-              value={field.value}
+              value={value}
               errorMessage={fieldState.error?.message}
-              onChangeText={field.onChange}
+              onChangeText={onChange}
               autoCapitalize="words"
               autoComplete="name"
               autoCorrect={false}
@@ -87,7 +90,7 @@ export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement 
           </Card>
         )}
         <TestRules isTimed={test.timeLimitMin > 0} />
-        <TextButton label="Use another code" onPress={onChangeCode} />
+        <Button label="Use another code" variant="surface" onPress={onChangeCode} />
       </ScreenBody>
       <ScreenFooter>
         {start.isError && <JoinErrorNotice error={start.error} />}
