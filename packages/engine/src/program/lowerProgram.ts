@@ -1,12 +1,41 @@
 import type { Lang } from '../task';
-import { getAssignedExpression, getLoopCondition, getLoopUpdate } from './expressions';
+import { createBinary, getLoopCondition, getLoopUpdate } from './expressions';
 import { mapProgram } from './mapProgram';
 import { ProgramError } from './programError';
 import { hasJump } from './traversal';
-import type { Program, Statement, StatementOf } from './tree';
+import type {
+  ArithmeticOperator,
+  BinaryOperator,
+  Expression,
+  Program,
+  Statement,
+  StatementOf,
+} from './tree';
+
+/** Maps `outer` to each `inner` for which `x outer (a inner b)` equals `x outer a inner b`. */
+const ASSOCIATIVE_OPERATORS: Partial<Record<ArithmeticOperator, BinaryOperator[]>> = {
+  '+': ['+', '-'],
+  '*': ['*'],
+};
+
+/** Returns `left operator right`, grouped as `s + i + 3` instead of `s + (i + 3)`. */
+function prependOperand(
+  left: Expression,
+  operator: ArithmeticOperator,
+  right: Expression
+): Expression {
+  if (right.kind === 'binary' && ASSOCIATIVE_OPERATORS[operator]?.includes(right.operator)) {
+    return { ...right, left: prependOperand(left, operator, right.left) };
+  }
+  return createBinary(left, operator, right);
+}
 
 function lowerAssignment(assignment: StatementOf<'assignment'>): Statement {
-  return { ...assignment, operator: null, value: getAssignedExpression(assignment) };
+  const { target, operator, value } = assignment;
+  if (operator === null) {
+    return assignment;
+  }
+  return { ...assignment, operator: null, value: prependOperand(target, operator, value) };
 }
 
 function lowerSteppedLoop(loop: StatementOf<'for'>): Statement[] {
