@@ -111,11 +111,11 @@ const CHECKS_BY_PROMPT: [RegExp, (task: GeneratedTask, ...groups: string[]) => A
     /^Which values does (\w+) take, in order, including its starting value\?/,
     createValueSequenceCheck,
   ],
-  [/^How many times is (\w+) called, counting the first call\?/, createCallCountCheck],
+  [/^How many times is (\w+) called(?:, counting the first call)?\?/, createCallCountCheck],
   [/^How many times does line (\d+) run\?/, createLineCountCheck],
-  [/^For how many of these inputs is (.+) printed\?/, createMatchingInputCheck],
+  [/^For how many of these inputs is “?(.+?)”? printed\?/, createMatchingInputCheck],
   [
-    /^What is the smallest input \w+ from (\S+) to (\S+) for which the program prints (.+)\?/,
+    /^What is the smallest input \w+ from (\S+) to (\S+) for which the program prints “?(.+?)”?\?/,
     createSmallestInputCheck,
   ],
 ];

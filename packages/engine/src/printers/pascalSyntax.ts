@@ -23,12 +23,26 @@ const OPERATORS: Syntax['operators'] = {
   '!': { text: 'not ', precedence: PRECEDENCE.unary },
 };
 
-function printLoopRange(
-  { start, bound, isInclusive, step }: StatementOf<'for'>,
-  context: PrintContext
-): string {
-  const last = isInclusive ? bound : addOffset(bound, -step);
-  return `${printExpression(start, context)} ${step > 0 ? 'to' : 'downto'} ${printExpression(last, context)}`;
+/** Subtracts 1 from the length in `len(a) - i`, which then prints as `high(a) - i`. */
+function decrementLeadingLength(bound: Expression): Expression | null {
+  if (bound.kind === 'binary' && bound.operator === '-') {
+    const left = decrementLeadingLength(bound.left);
+    return left && { ...bound, left };
+  }
+  return bound.kind === 'length' ? addOffset(bound, -1) : null;
+}
+
+function getLastValue({ bound, isInclusive, step }: StatementOf<'for'>): Expression {
+  if (isInclusive) {
+    return bound;
+  }
+  return step > 0 ? (decrementLeadingLength(bound) ?? addOffset(bound, -1)) : addOffset(bound, 1);
+}
+
+function printLoopRange(loop: StatementOf<'for'>, context: PrintContext): string {
+  const first = printExpression(loop.start, context);
+  const last = printExpression(getLastValue(loop), context);
+  return `${first} ${loop.step > 0 ? 'to' : 'downto'} ${last}`;
 }
 
 function printOutputItem(item: Expression, context: PrintContext): string {

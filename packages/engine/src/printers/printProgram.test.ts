@@ -70,6 +70,15 @@ describe('for loops', () => {
     ).toContain(expected);
   });
 
+  it.each([
+    ['len(a) - 1', 'high(a) - 1'],
+    ['len(a) - a[0]', 'high(a) - a[0]'],
+    ['len(a) // 2', 'length(a) div 2 - 1'],
+  ])('in Pascal, prints the exclusive bound %s as %s', (end, expected) => {
+    const loop = createForLoop({ counter: 'i', start: 0, end }, [printValues('i')]);
+    expect(printCode([declareArray('a', [1, 2]), loop], 'pas')).toContain(`0 to ${expected} do`);
+  });
+
   it('rejects continue in a loop that Pascal prints as while', () => {
     const loop = createForLoop({ counter: 'i', start: 1, end: 9, step: 2 }, [continueLoop()]);
     expect(() => printCode([loop], 'pas')).toThrow(/would skip its update/);

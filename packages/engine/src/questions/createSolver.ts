@@ -24,7 +24,7 @@ export function createSolver(
     case 'final-value':
       return createFinalValueSolver(question, program, semantics);
     case 'execution-count':
-      return createExecutionCountSolver(question);
+      return createExecutionCountSolver(question, program);
     case 'value-sequence':
       return createValueSequenceSolver(question, program, semantics);
     case 'matching-input-count':

@@ -1,7 +1,13 @@
 import type { Step } from '../evaluator/machine';
 import type { Listing } from '../printers/listingWriter';
 import { ProgramError } from '../program/programError';
-import { getBlocks } from '../program/traversal';
+import {
+  flattenBlock,
+  flattenExpressions,
+  getBlocks,
+  getRootExpressions,
+} from '../program/traversal';
+import type { Program } from '../program/tree';
 import type { QuestionOf, QuestionSolver, Runner } from './question';
 
 function countSteps(run: Runner, isMatch: (step: Step) => boolean): string {
@@ -34,9 +40,17 @@ function getCountedLine({ statementLines }: Listing): number {
   return first;
 }
 
-export function createExecutionCountSolver({
-  functionName,
-}: QuestionOf<'execution-count'>): QuestionSolver {
+function isCalledByFunction(functionName: string, { functions }: Program): boolean {
+  const statements = functions.flatMap(({ body }) => flattenBlock(body));
+  return flattenExpressions(statements.flatMap(getRootExpressions)).some(
+    expression => expression.kind === 'call' && expression.name === functionName
+  );
+}
+
+export function createExecutionCountSolver(
+  { functionName }: QuestionOf<'execution-count'>,
+  program: Program
+): QuestionSolver {
   if (functionName === undefined) {
     return {
       resultType: 'integer',
@@ -50,7 +64,9 @@ export function createExecutionCountSolver({
     resultType: 'integer',
     findAnswer: run => countSteps(run, step => step.call?.name === functionName),
     describeQuestion: () => ({
-      prompt: `How many times is ${functionName} called, counting the first call?`,
+      prompt: isCalledByFunction(functionName, program)
+        ? `How many times is ${functionName} called, counting the first call?`
+        : `How many times is ${functionName} called?`,
     }),
   };
 }

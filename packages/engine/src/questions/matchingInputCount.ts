@@ -2,7 +2,12 @@ import { EvaluationError } from '../evaluator/evaluationError';
 import { ProgramError } from '../program/programError';
 import { listInputNames } from '../program/traversal';
 import type { Program } from '../program/tree';
-import { readOutputLine, type QuestionOf, type QuestionSolver } from './question';
+import {
+  formatTargetOutput,
+  readOutputLine,
+  type QuestionOf,
+  type QuestionSolver,
+} from './question';
 
 export function createMatchingInputCountSolver(
   { inputs, output }: QuestionOf<'matching-input-count'>,
@@ -19,7 +24,7 @@ export function createMatchingInputCountSolver(
     resultType: 'integer',
     findAnswer: run => String(inputs.filter(input => readOutputLine(run, input) === output).length),
     describeQuestion: () => ({
-      prompt: `For how many of these inputs is ${output} printed?`,
+      prompt: `For how many of these inputs is ${formatTargetOutput(output)} printed?`,
       inputTable: { columns, rows: inputs.map(input => input.map(String)) },
     }),
     listTracedInputs: () => inputs,

@@ -40,3 +40,8 @@ export const SEPARATOR_HINT = 'Separate values with spaces.';
 export function readOutputLine(run: Runner, input: number[]): string {
   return run({ input }).output.replace(/\n/g, ' ');
 }
+
+/** Quotes an output of several values, which would otherwise run into the prompt around it. */
+export function formatTargetOutput(output: string): string {
+  return output.includes(' ') ? `“${output}”` : output;
+}

@@ -2,7 +2,13 @@ import { EvaluationError } from '../evaluator/evaluationError';
 import { ProgramError } from '../program/programError';
 import { listInputNames } from '../program/traversal';
 import type { Program } from '../program/tree';
-import { readOutputLine, type QuestionOf, type QuestionSolver, type Runner } from './question';
+import {
+  formatTargetOutput,
+  readOutputLine,
+  type QuestionOf,
+  type QuestionSolver,
+  type Runner,
+} from './question';
 
 const MAX_CANDIDATE_COUNT = 50;
 
@@ -35,7 +41,7 @@ export function createSmallestInputSolver(
       throw new EvaluationError(`no input in ${min}..${max} prints ${target}`);
     },
     describeQuestion: () => ({
-      prompt: `What is the smallest input ${name} from ${min} to ${max} for which the program prints ${target}?`,
+      prompt: `What is the smallest input ${name} from ${min} to ${max} for which the program prints ${formatTargetOutput(target)}?`,
     }),
     listTracedInputs: expected => [[Number(expected)]],
   };
