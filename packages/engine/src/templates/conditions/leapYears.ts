@@ -1,4 +1,4 @@
-import { ALL_LANGUAGES, createLadder, defineTemplate, printValues, readInput } from '../authoring';
+import { ALL_LANGUAGES, createBranch, defineTemplate, printValues, readInput } from '../authoring';
 
 export const leapYears = defineTemplate({
   id: 'conditions/leap-years',
@@ -14,11 +14,9 @@ export const leapYears = defineTemplate({
   },
   buildProgram: () => [
     readInput('y'),
-    createLadder(
-      [
-        ['y % 400 == 0', [printValues(366)]],
-        ['y % 4 == 0 && y % 100 != 0', [printValues(366)]],
-      ],
+    createBranch(
+      'y % 4 == 0 && y % 100 != 0 || y % 400 == 0',
+      [printValues(366)],
       [printValues(365)]
     ),
   ],
