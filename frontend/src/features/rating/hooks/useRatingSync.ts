@@ -3,12 +3,11 @@ import { Mutex } from 'async-mutex';
 import { useState } from 'react';
 
 import { useServices } from '../../../services/services';
-import { HISTORY_QUERY_KEY } from '../../attempts/hooks/useHistoryQuery';
 import { callWithToken } from '../../session/callWithToken';
 import { sessionStore, useOwnerId, useSession } from '../../session/sessionStore';
 import { getDeviceId } from '../deviceId';
 import { applyAccountRating, createRatingUpload } from '../syncRating';
-import { RATING_SYNC_QUERY_KEY } from './useHistoryMutation';
+import { RATING_SYNC_QUERY_KEY, refetchHistory } from './useHistoryMutation';
 
 /** Syncs on launch, sign-in, reconnect, return to the foreground and `invalidateHistory`. */
 export function useRatingSync(): void {
@@ -29,7 +28,7 @@ export function useRatingSync(): void {
       await database.runTransaction(transaction =>
         applyAccountRating(transaction, ownerId, upload, rating)
       );
-      await queryClient.invalidateQueries({ queryKey: HISTORY_QUERY_KEY });
+      await refetchHistory(queryClient);
     }
     return null;
   }
