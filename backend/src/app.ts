@@ -8,6 +8,8 @@ import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { CompletionLogController, createLoggerOptions, type LogStream } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerRateLimit } from './http/rateLimit';
+import * as inProcessJobs from './jobs/engineJobs';
+import type { EngineJobs } from './jobs/workerPool';
 import type { Mailer } from './mail/smtpMailer';
 import { accountRoutes } from './routes/accountRoutes';
 import { healthRoutes } from './routes/healthRoutes';
@@ -23,13 +25,15 @@ export interface AppOptions {
   mailer: Mailer;
   clock: Clock;
   trustProxy?: string;
+  /** Defaults to running them on the calling thread. */
+  engineJobs?: EngineJobs;
   /** Nothing is logged without it. */
   logStream?: LogStream;
 }
 
 /** Builds the app without listening. Closing it closes its database pool and `options.mailer`. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { authSecret, clock, mailer } = options;
+  const { authSecret, clock, mailer, engineJobs = inProcessJobs } = options;
   const app = Fastify({
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -42,7 +46,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const database = connectDatabase(options.databaseUrl, error => {
     app.log.warn({ err: error }, 'database connection lost');
   });
-  const context = { database, mailer, authSecret };
+  const context = { database, engineJobs, mailer, authSecret };
   app.addHook('preClose', async () => {
     // A connection that is busy now would otherwise delay the exit by the keep-alive timeout.
     app.server.keepAliveTimeout = 1;

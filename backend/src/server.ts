@@ -3,6 +3,7 @@ import { systemClock } from '@dry-run/domain';
 import { buildApp } from './app';
 import { ConfigError, parseConfig } from './config';
 import { applyMigrations } from './database/migrations';
+import { startWorkerPool } from './jobs/workerPool';
 import { createSmtpMailer } from './mail/smtpMailer';
 
 /** Node's default of 511 would drop connections when a full test submits at once. */
@@ -16,6 +17,7 @@ async function startServer(): Promise<void> {
     authSecret: config.AUTH_SECRET,
     trustProxy: config.TRUST_PROXY,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    engineJobs: startWorkerPool(new URL('jobs/engineJobs.js', import.meta.url)),
     clock: systemClock,
     logStream: process.stdout,
   });

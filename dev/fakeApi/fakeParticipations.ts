@@ -14,7 +14,10 @@ export function listParticipations(
 ): StoredParticipation[] {
   const participations = store.participations.filter(({ testId }) => testId === test.id);
   for (const participation of participations) {
-    participation.submission ??= domain.gradeAtClosing(test, participation, now);
+    const submission = domain.gradeAtClosing(test, participation, now);
+    if (submission) {
+      participation.submission = domain.diagnoseSubmission(submission, participation.tasks);
+    }
   }
   return participations;
 }
@@ -91,6 +94,6 @@ export function submitTest(
   const { test, participation } = findParticipation(store, caller, testId);
   domain.assertJoined(participation);
   const submission = domain.acceptSubmission(test, participation, request, caller.now);
-  participation.submission = submission;
+  participation.submission = domain.diagnoseSubmission(submission, participation.tasks);
   return domain.toSubmissionReceipt(test, { ...participation, submission }, caller.now);
 }

@@ -63,19 +63,26 @@ describe.each(await startContractTargets())('results on the $name', target => {
     expect((await getResults()).tasks).toEqual(tasks.map(({ id, topic }) => ({ id, topic })));
   });
 
-  it('stores the misconception behind each wrong answer', async () => {
-    const { student, tasks, getResults } = await startParticipation({ count: 50 });
-    const answers = tasks.map(task => ({ taskId: task.id, given: createWrongAnswer(task) }));
-    await student.submitTest({ answers });
+  it.each([
+    ['submitted', (student, answers) => student.submitTest({ answers })],
+    ['graded at closing', (student, answers) => student.saveAnswers(answers)],
+  ])(
+    'stores the misconception behind each wrong answer that is %s',
+    async (_description, deliverAnswers) => {
+      const { student, tasks, closeTest, getResults } = await startParticipation({ count: 50 });
+      const answers = tasks.map(task => ({ taskId: task.id, given: createWrongAnswer(task) }));
+      await deliverAnswers(student, answers);
+      await closeTest();
 
-    const [submission] = (await getResults()).submissions;
+      const [submission] = (await getResults()).submissions;
 
-    const expectedIds = tasks.map(
-      task => diagnoseAnswer(task, createWrongAnswer(task))?.misconceptionId ?? null
-    );
-    expect(expectedIds).toContainEqual(expect.any(String));
-    expect(submission.answers.map(answer => answer.misconceptionId)).toEqual(expectedIds);
-  });
+      const expectedIds = tasks.map(
+        task => diagnoseAnswer(task, createWrongAnswer(task))?.misconceptionId ?? null
+      );
+      expect(expectedIds).toContainEqual(expect.any(String));
+      expect(submission.answers.map(answer => answer.misconceptionId)).toEqual(expectedIds);
+    }
+  );
 
   it("opens a submission with its student's own tasks", async () => {
     const { teacher, test, student } = await startParticipation({ shuffle: true });

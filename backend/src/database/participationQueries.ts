@@ -36,6 +36,12 @@ const selectWithTasks = definePreparedQuery('select_participation', executor =>
 const selectForUpdate = definePreparedQuery('lock_participation', executor =>
   executor.select(columnsWithTasks).from(participations).where(HAS_KEY).for('no key update')
 );
+const selectDisplayNames = definePreparedQuery('select_display_names', executor =>
+  executor
+    .select({ displayNames: sql<string[] | null>`json_agg(${participations.displayName})` })
+    .from(participations)
+    .where(eq(participations.testId, sql.placeholder('testId')))
+);
 const updateSavedAnswers = definePreparedQuery('update_saved_answers', executor =>
   executor
     .update(participations)
@@ -99,11 +105,8 @@ export function listParticipations(
 }
 
 export async function listDisplayNames(executor: Executor, testId: string): Promise<string[]> {
-  const rows = await executor
-    .select({ displayName: participations.displayName })
-    .from(participations)
-    .where(eq(participations.testId, testId));
-  return rows.map(row => row.displayName);
+  const [row] = await selectDisplayNames(executor).execute({ testId });
+  return row?.displayNames ?? [];
 }
 
 export async function listOutcomesByTestId(

@@ -20,10 +20,7 @@ import { testParamsSchema } from './routeSchemas';
 const JOIN_ROUTE = { statusByCode: { TEST_CLOSED: 409 } };
 
 /** The routes of a student. */
-export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async (
-  app,
-  { database }
-) => {
+export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, context) => {
   app.route({
     method: 'GET',
     url: '/tests/by-code/:code',
@@ -33,7 +30,7 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
       params: z.object({ code: z.string() }),
       response: { 200: testPreviewSchema },
     },
-    handler: request => getTestByCode(database, request.params.code, request.now),
+    handler: request => getTestByCode(context, request.params.code, request.now),
   });
 
   app.route({
@@ -47,7 +44,7 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
       response: { 200: participationSchema },
     },
     handler: request =>
-      joinTest(database, getCaller(request), request.params.id, request.body.displayName),
+      joinTest(context, getCaller(request), request.params.id, request.body.displayName),
   });
 
   app.route({
@@ -58,7 +55,7 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
       params: testParamsSchema,
       response: { 200: participationSchema },
     },
-    handler: request => getParticipation(database, getCaller(request), request.params.id),
+    handler: request => getParticipation(context, getCaller(request), request.params.id),
   });
 
   app.route({
@@ -71,7 +68,7 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
       response: { 200: remainingTimeSchema },
     },
     handler: request =>
-      saveAnswers(database, getCaller(request), request.params.id, request.body.answers),
+      saveAnswers(context, getCaller(request), request.params.id, request.body.answers),
   });
 
   app.route({
@@ -85,7 +82,7 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
     },
     handler: async (request, reply) => {
       const { params, body } = request;
-      const receipt = await submitTest(database, getCaller(request), params.id, body);
+      const receipt = await submitTest(context, getCaller(request), params.id, body);
       return reply.status(201).send(receipt);
     },
   });

@@ -24,13 +24,13 @@ import {
 import { NO_CONTENT, testParamsSchema } from './routeSchemas';
 
 /** The routes of a test's owner. */
-export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { database }) => {
+export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, context) => {
   app.route({
     method: 'POST',
     url: '/tests',
     schema: { summary: 'Create a draft', body: testCreationSchema, response: { 201: testSchema } },
     handler: async (request, reply) => {
-      const test = await createTest(database, getCaller(request), request.body);
+      const test = await createTest(context, getCaller(request), request.body);
       return reply.status(201).send(test);
     },
   });
@@ -39,7 +39,7 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
     method: 'GET',
     url: '/tests/mine',
     schema: { summary: 'List own tests, newest first', response: { 200: testListSchema } },
-    handler: request => listTests(database, getCaller(request)),
+    handler: request => listTests(context, getCaller(request)),
   });
 
   app.route({
@@ -51,7 +51,7 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
       body: testUpdateSchema,
       response: { 200: testSchema },
     },
-    handler: request => updateTest(database, getCaller(request), request.params.id, request.body),
+    handler: request => updateTest(context, getCaller(request), request.params.id, request.body),
   });
 
   app.route({
@@ -63,7 +63,7 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
       response: NO_CONTENT,
     },
     handler: async (request, reply) => {
-      await deleteTest(database, getCaller(request), request.params.id);
+      await deleteTest(context, getCaller(request), request.params.id);
       return reply.status(204).send(null);
     },
   });
@@ -78,7 +78,7 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
       response: { 200: variantListSchema },
     },
     handler: request =>
-      getVariants(database, getCaller(request), request.params.id, request.query.variantCount),
+      getVariants(context, getCaller(request), request.params.id, request.query.variantCount),
   });
 
   app.route({
@@ -89,7 +89,7 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
       params: testParamsSchema,
       response: { 200: testResultsSchema },
     },
-    handler: request => getResults(database, getCaller(request), request.params.id),
+    handler: request => getResults(context, getCaller(request), request.params.id),
   });
 
   app.route({
@@ -101,6 +101,6 @@ export const testRoutes: FastifyPluginAsyncZod<ServiceContext> = async (app, { d
       response: { 200: submissionDetailSchema },
     },
     handler: request =>
-      getSubmission(database, getCaller(request), request.params.id, request.params.submissionId),
+      getSubmission(context, getCaller(request), request.params.id, request.params.submissionId),
   });
 };

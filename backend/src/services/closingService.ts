@@ -1,15 +1,16 @@
 // Nothing runs when a test closes. The first request that needs the grades stores them.
 import { gradeAtClosing, isTestClosed, type TestRecord } from '@dry-run/domain';
 
-import { runTransaction, type Database } from '../database/connection';
+import { runTransaction } from '../database/connection';
 import {
   listUngradedKeys,
   lockParticipation,
   storeSubmission,
 } from '../database/participationQueries';
+import type { ServiceContext } from './serviceContext';
 
 export function gradeClosedParticipation(
-  database: Database,
+  { database, engineJobs }: ServiceContext,
   test: TestRecord,
   userId: string,
   now: Date
@@ -18,14 +19,15 @@ export function gradeClosedParticipation(
     const participation = await lockParticipation(transaction, { testId: test.id, userId });
     const submission = participation && gradeAtClosing(test, participation, now);
     if (submission) {
-      await storeSubmission(transaction, submission);
+      const job = { submission, tasks: participation.tasks };
+      await storeSubmission(transaction, await engineJobs.diagnoseSubmission(job));
     }
   });
 }
 
-/** Grades the saved answers of everyone who never submitted, in those of `tests` that are closed. */
+/** Grades the saved answers of everyone who never submitted, in the closed ones of `tests`. */
 export async function gradeClosedTests(
-  database: Database,
+  context: ServiceContext,
   tests: readonly TestRecord[],
   now: Date
 ): Promise<void> {
@@ -34,10 +36,10 @@ export async function gradeClosedTests(
     return;
   }
   const closedTestIds = closedTests.map(test => test.id);
-  const ungradedKeys = await listUngradedKeys(database, closedTestIds);
+  const ungradedKeys = await listUngradedKeys(context.database, closedTestIds);
   for (const test of closedTests) {
     for (const { userId } of ungradedKeys.filter(key => key.testId === test.id)) {
-      await gradeClosedParticipation(database, test, userId, now);
+      await gradeClosedParticipation(context, test, userId, now);
     }
   }
 }

@@ -1,4 +1,3 @@
-import type { DeriveSeed } from '@dry-run/domain';
 import { createHash, createHmac } from 'node:crypto';
 
 /** A token has 256 random bits, so its hash needs no key. */
@@ -8,8 +7,4 @@ export function hashToken(token: string): string {
 
 export function hashWithKey(key: string, text: string): string {
   return createHmac('sha256', key).update(text).digest('hex');
-}
-
-export function createSeedDeriver(variantKey: string): DeriveSeed {
-  return text => createHmac('sha256', variantKey).update(text).digest().readUInt32BE();
 }

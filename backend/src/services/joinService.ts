@@ -1,8 +1,9 @@
 import * as domain from '@dry-run/domain';
 import type { Caller, Participation, ParticipationRecord, WithTasks } from '@dry-run/domain';
+import type { GeneratedTask } from '@dry-run/engine';
 import { randomUUID } from 'node:crypto';
 
-import { runTransaction, type Database, type Executor } from '../database/connection';
+import { runTransaction, type Executor } from '../database/connection';
 import {
   findParticipationWithTasks,
   insertParticipation,
@@ -13,13 +14,12 @@ import {
   findTestWithTasks,
   lockTest,
   updateTestRow,
-  type TestWithVariantKey,
 } from '../database/testQueries';
 import { lockUser } from '../database/userQueries';
-import { createSeedDeriver } from './hashing';
+import type { ServiceContext } from './serviceContext';
 
 export async function getTestByCode(
-  database: Database,
+  { database }: ServiceContext,
   input: string,
   now: Date
 ): Promise<domain.TestPreview> {
@@ -28,44 +28,40 @@ export async function getTestByCode(
   return domain.previewTest(test, now);
 }
 
-async function addParticipant(
+async function findOrStartParticipation(
   transaction: Executor,
   caller: Caller,
-  test: TestWithVariantKey,
-  displayName: string
+  testId: string,
+  student: { displayName: string; tasks: GeneratedTask[] }
 ): Promise<WithTasks<ParticipationRecord>> {
-  // A published test's tasks never change, so the variant is generated before taking the lock
-  // that the whole class shares.
-  const tasks = domain.generateStudentTasks(
-    test,
-    caller.userId,
-    createSeedDeriver(test.variantKey)
-  );
-  const lockedTest = await lockTest(transaction, test.id);
-  domain.assertPublishedTest(lockedTest);
-  const takenNames = await listDisplayNames(transaction, test.id);
-  const participant = { id: randomUUID(), displayName, tasks, takenNames };
-  const { participation, schedule } = domain.startParticipation(lockedTest, participant, caller);
+  await lockUser(transaction, caller.userId);
+  const existing = await findParticipationWithTasks(transaction, { testId, userId: caller.userId });
+  if (existing) {
+    return existing;
+  }
+  const test = await lockTest(transaction, testId);
+  domain.assertPublishedTest(test);
+  const takenNames = await listDisplayNames(transaction, testId);
+  const participant = { ...student, id: randomUUID(), takenNames };
+  const { participation, schedule } = domain.startParticipation(test, participant, caller);
   await insertParticipation(transaction, participation);
-  await updateTestRow(transaction, test.id, schedule);
+  await updateTestRow(transaction, testId, schedule);
   return participation;
 }
 
-export function joinTest(
-  database: Database,
+export async function joinTest(
+  { database, engineJobs }: ServiceContext,
   caller: Caller,
   testId: string,
   displayName: string
 ): Promise<Participation> {
-  const { userId, now } = caller;
-  return runTransaction(database, async transaction => {
-    await lockUser(transaction, userId);
-    const test = await findTestWithTasks(transaction, testId);
-    domain.assertPublishedTest(test);
-    const existing = await findParticipationWithTasks(transaction, { testId, userId });
-    domain.assertTestNotClosed(test, now);
-    const participation =
-      existing ?? (await addParticipant(transaction, caller, test, displayName));
-    return domain.toParticipation(test, participation, now);
-  });
+  const test = await findTestWithTasks(database, testId);
+  domain.assertPublishedTest(test);
+  domain.assertTestNotClosed(test, caller.now);
+  // A published test's tasks never change, so no lock is held while the variant is generated.
+  const tasks = await engineJobs.generateStudentTasks({ test, userId: caller.userId });
+  const participation = await runTransaction(database, transaction =>
+    findOrStartParticipation(transaction, caller, testId, { displayName, tasks })
+  );
+  return domain.toParticipation(test, participation, caller.now);
 }

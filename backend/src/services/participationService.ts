@@ -1,10 +1,11 @@
 import * as domain from '@dry-run/domain';
 import type { Caller, TestRecord } from '@dry-run/domain';
 
-import { runTransaction, type Database, type Executor } from '../database/connection';
+import { runTransaction, type Executor } from '../database/connection';
 import * as queries from '../database/participationQueries';
 import { findTest } from '../database/testQueries';
 import { gradeClosedParticipation } from './closingService';
+import type { ServiceContext } from './serviceContext';
 
 async function getPublishedTest(executor: Executor, testId: string): Promise<TestRecord> {
   const test = await findTest(executor, testId);
@@ -13,13 +14,14 @@ async function getPublishedTest(executor: Executor, testId: string): Promise<Tes
 }
 
 export async function getParticipation(
-  database: Database,
+  context: ServiceContext,
   { userId, now }: Caller,
   testId: string
 ): Promise<domain.Participation> {
+  const { database } = context;
   const test = await getPublishedTest(database, testId);
   if (domain.isTestClosed(test, now)) {
-    await gradeClosedParticipation(database, test, userId, now);
+    await gradeClosedParticipation(context, test, userId, now);
   }
   const participation = await queries.findParticipationWithTasks(database, { testId, userId });
   domain.assertJoined(participation);
@@ -27,11 +29,12 @@ export async function getParticipation(
 }
 
 export async function saveAnswers(
-  database: Database,
+  context: ServiceContext,
   caller: Caller,
   testId: string,
   answers: domain.TaskAnswer[]
 ): Promise<domain.RemainingTime> {
+  const { database } = context;
   const { userId, now } = caller;
   const key = { testId, userId };
   const { test, participation } = await queries.findTestAndParticipation(database, key);
@@ -41,13 +44,13 @@ export async function saveAnswers(
   const changes = domain.mergeAnswers({}, answers);
   if (!(await queries.mergeSavedAnswers(database, key, changes))) {
     // The row was submitted, graded or deleted since it was read. A second read gives the refusal.
-    return saveAnswers(database, caller, testId, answers);
+    return saveAnswers(context, caller, testId, answers);
   }
   return { remainingSec: domain.calculateRemainingSec(test, participation.startedAt, now) };
 }
 
 export async function submitTest(
-  database: Database,
+  { database, engineJobs }: ServiceContext,
   { userId, now }: Caller,
   testId: string,
   request: domain.SubmissionRequest
@@ -57,7 +60,8 @@ export async function submitTest(
     const participation = await queries.lockParticipation(transaction, { testId, userId });
     domain.assertJoined(participation);
     const submission = domain.acceptSubmission(test, participation, request, now);
-    await queries.storeSubmission(transaction, submission);
+    const job = { submission, tasks: participation.tasks };
+    await queries.storeSubmission(transaction, await engineJobs.diagnoseSubmission(job));
     return domain.toSubmissionReceipt(test, { ...participation, submission }, now);
   });
 }

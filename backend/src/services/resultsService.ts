@@ -7,24 +7,25 @@ import {
   type TestResults,
 } from '@dry-run/domain';
 
-import type { Database } from '../database/connection';
 import { findParticipationById, listParticipations } from '../database/participationQueries';
 import { findTest, findTestWithTasks } from '../database/testQueries';
 import { gradeClosedTests } from './closingService';
+import type { ServiceContext } from './serviceContext';
 
 export async function getResults(
-  database: Database,
+  context: ServiceContext,
   { userId, now }: Caller,
   testId: string
 ): Promise<TestResults> {
+  const { database } = context;
   const test = await findTestWithTasks(database, testId);
   assertOwnedTest(test, userId);
-  await gradeClosedTests(database, [test], now);
+  await gradeClosedTests(context, [test], now);
   return toTestResults(test, await listParticipations(database, testId), now);
 }
 
 export async function getSubmission(
-  database: Database,
+  { database }: ServiceContext,
   caller: Caller,
   testId: string,
   submissionId: string

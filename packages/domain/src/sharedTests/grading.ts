@@ -2,7 +2,6 @@ import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/en
 
 import type { GradedAnswer, Submission } from '../schemas/submission';
 import { countSecondsBetween, getEarlierTime } from '../time';
-import { isAnswered } from './answers';
 import type { AnswersByTaskId, ParticipationRecord, TestRecord, WithTasks } from './records';
 import { calculateDeadline, isTestClosed } from './timing';
 
@@ -12,9 +11,20 @@ type Delivery = Pick<
 >;
 
 function gradeAnswer(task: GeneratedTask, given: string): GradedAnswer {
-  const correct = isAnswerCorrect(task, given);
-  const diagnosis = !correct && isAnswered(given) ? diagnoseAnswer(task, given) : null;
-  return { taskId: task.id, given, correct, misconceptionId: diagnosis?.misconceptionId ?? null };
+  return { taskId: task.id, given, correct: isAnswerCorrect(task, given), misconceptionId: null };
+}
+
+/** Fills in each `misconceptionId`. It costs far more than grading, so it is a separate step. */
+export function diagnoseSubmission(
+  submission: Submission,
+  tasks: readonly GeneratedTask[]
+): Submission {
+  const answers = submission.answers.map(answer => {
+    const task = tasks.find(({ id }) => id === answer.taskId);
+    const diagnosis = task && diagnoseAnswer(task, answer.given);
+    return { ...answer, misconceptionId: diagnosis?.misconceptionId ?? null };
+  });
+  return { ...submission, answers };
 }
 
 /** Grades `givenAnswers` against the participant's own stored tasks. Unanswered is wrong. */
