@@ -1,12 +1,15 @@
 import { describe, expect, it } from 'vitest';
+import {
+  countDistinctTasks,
+  countOccurrences,
+  listUnbalancedShares,
+} from '../../test/taskStatistics';
 import { drawTask, summarizeRejections } from '../generator/drawTask';
 import { createTask } from '../generator/generateTask';
-import { findUnavailableTopics } from '../generator/taskSets';
-import { measureListing, splitAnswer } from '../generator/taskLimits';
+import { measureListing } from '../generator/taskLimits';
 import { isAnswerCorrect, normalizeAnswer } from '../grading/answerMatching';
 import { diagnoseAnswer, listMisconceptionAnswers } from '../misconceptions/diagnoseAnswer';
 import { PREFERRED_COLUMN_COUNT } from '../printers/lineBreaking';
-import { ALL_LANGUAGES, DIFFICULTIES, TOPIC_IDS } from '../task';
 import { traceTask } from '../trace/traceTask';
 import { TEMPLATES } from './catalogue';
 
@@ -22,20 +25,6 @@ const MAX_REJECTIONS_PER_TASK = 4;
 /** `x + 0`, `x * 1`, `1 * x` and `x + -3`. */
 const MACHINE_MADE_PATTERN =
   /[+-]=? 0(?![\d.])|(\*|\/|%|div|mod)=? 1(?![\d.])|(?<![\w.])[01] \*|[+-]=? -\d/;
-
-function countOccurrences(values) {
-  const counts = new Map();
-  values.forEach(value => counts.set(value, (counts.get(value) ?? 0) + 1));
-  return [...counts].sort((first, second) => second[1] - first[1]);
-}
-
-function compareBySize(first, second) {
-  const [firstValues, secondValues] = [first, second].map(splitAnswer);
-  const differences = firstValues
-    .slice(0, secondValues.length)
-    .map((value, index) => value - secondValues[index] || value.localeCompare(secondValues[index]));
-  return differences.find(Boolean) ?? firstValues.length - secondValues.length;
-}
 
 function checkRejections({ tasks, rejectionReasons }) {
   const message = `Too many draws are rejected; narrow the parameters.\n${summarizeRejections(rejectionReasons)}\nRejections per task`;
@@ -61,7 +50,7 @@ function checkListingStyle({ tasks }) {
 }
 
 function checkVariety({ tasks }) {
-  const distinctCount = new Set(tasks.map(task => task.code + task.question)).size;
+  const distinctCount = countDistinctTasks(tasks);
   expect.soft(distinctCount, 'Add or widen a parameter. Distinct tasks').toBeGreaterThanOrEqual(50);
 }
 
@@ -112,22 +101,9 @@ function checkOptionBalance({ tasks }) {
   if (tasks.length < FIRST_LANGUAGE_SEED_COUNT) {
     return;
   }
-  const indexesByProperty = {
-    position: tasks.map(task => task.options.indexOf(task.expected)),
-    'rank by size': tasks.map(task => task.options.toSorted(compareBySize).indexOf(task.expected)),
-  };
-  for (const [property, indexes] of Object.entries(indexesByProperty)) {
-    const shares = [0, 1, 2, 3].map(
-      value => indexes.filter(index => index === value).length / tasks.length
-    );
-    const message = `Shares of the answer's ${property} are ${shares.join(', ')}. An answer under 3 has too few smaller options: make the answers larger, or the task typed. Outside 18% to 32%`;
-    expect
-      .soft(
-        shares.filter(share => share < 0.18 || share > 0.32),
-        message
-      )
-      .toEqual([]);
-  }
+  const message =
+    'An answer under 3 has too few smaller options: make the answers larger, or the task typed';
+  expect.soft(listUnbalancedShares(tasks), message).toEqual([]);
 }
 
 const RULES = [
@@ -163,30 +139,3 @@ for (const template of TEMPLATES) {
     });
   });
 }
-
-describe('catalogue', () => {
-  it('has no duplicate template ID', () => {
-    expect(
-      countOccurrences(TEMPLATES.map(({ id }) => id)).filter(([, count]) => count > 1)
-    ).toEqual([]);
-  });
-
-  it('starts each template ID with its topic', () => {
-    const misnamed = TEMPLATES.filter(({ id, topic }) => !id.startsWith(`${topic}/`));
-    expect(misnamed.map(({ id }) => id)).toEqual([]);
-  });
-
-  it.each(ALL_LANGUAGES)(
-    'covers every topic and difficulty in %s, except recursion in Pascal',
-    lang => {
-      for (const difficulty of DIFFICULTIES) {
-        const unavailableTopics = findUnavailableTopics({
-          topics: TOPIC_IDS,
-          langs: [lang],
-          difficulty,
-        });
-        expect(unavailableTopics).toEqual(lang === 'pas' ? ['recursion'] : []);
-      }
-    }
-  );
-});
