@@ -2,6 +2,7 @@ import { testSettingsSchema, type Test, type TestSettings } from '@dry-run/domai
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { BackButton, Fact, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
 import { DiscardChangesGuard } from './DiscardChangesGuard';
@@ -44,7 +45,10 @@ export function TestForm({
     resolver: zodResolver(testSettingsSchema),
   });
   const savedTest = saveMutation.data;
-  const submitForm = handleSubmit(settings => saveMutation.mutate(settings));
+  const submitForm = handleSubmit(settings => {
+    Keyboard.dismiss();
+    saveMutation.mutate(settings);
+  });
 
   // `onSaved` navigates, so it has to run after the render that disables DiscardChangesGuard.
   const reportSaved = useEffectEvent(onSaved);

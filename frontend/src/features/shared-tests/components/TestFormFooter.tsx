@@ -2,6 +2,7 @@ import type { TestSettings } from '@dry-run/domain';
 import { findUnavailableTopics } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, FieldError, ScreenFooter } from '../../../components/ui';
 import { RequestErrorNotice } from '../../session/components/RequestError';
@@ -28,6 +29,8 @@ export function TestFormFooter({
   isSaving,
   onSave,
 }: TestFormFooterProps): ReactElement {
+  // Above the keyboard, a notice would cover the title field of a small phone.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const { errors } = useFormState({ control });
   const [topics, langs, difficulty] = useWatch({
     control,
@@ -40,8 +43,12 @@ export function TestFormFooter({
   );
   return (
     <ScreenFooter>
-      {saveError && <RequestErrorNotice error={saveError} />}
-      <UnavailableTopicsNotice selectedTopics={topics} unavailableTopics={unavailableTopics} />
+      {!isKeyboardVisible && (
+        <>
+          {saveError && <RequestErrorNotice error={saveError} />}
+          <UnavailableTopicsNotice selectedTopics={topics} unavailableTopics={unavailableTopics} />
+        </>
+      )}
       {invalidLabels.length > 0 && (
         <FieldError message={`Check ${invalidLabels.join(' and ')} above`} />
       )}
