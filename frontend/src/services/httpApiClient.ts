@@ -15,7 +15,7 @@ import {
   type ApiClient,
 } from '@dry-run/domain';
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 

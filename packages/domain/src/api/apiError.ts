@@ -6,7 +6,7 @@ const CONNECTION_ERROR_CODES = ['NO_CONNECTION', 'TIMEOUT', 'UNEXPECTED_RESPONSE
 export type ApiErrorCode = ServerErrorCode | (typeof CONNECTION_ERROR_CODES)[number];
 export type ApiErrorDetails = Omit<ErrorResponse, 'code' | 'message'>;
 
-/** A refused or failed API call. `message` is for developers; the app chooses its words by `code`. */
+/** A failed API call. `message` is for developers; the app chooses its words by `code`. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
