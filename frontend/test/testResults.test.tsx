@@ -5,7 +5,7 @@ import { createSampleApi } from '../../dev/fakeApi/sampleClass';
 import { TEACHER_EMAIL } from '../../dev/fakeApi/testLogins';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
 import { createTeacherDevice, pressControl } from './steps/manageTests';
-import { pressButton } from './steps/userInput';
+import { pressButton } from './steps/pressButton';
 import { setAppState } from './support/deviceEvents';
 import { createDevice } from './support/renderApp';
 
