@@ -28,7 +28,7 @@ function getPlayAction(isPlaying: boolean, isAtEnd: boolean): { icon: IconName; 
 }
 
 export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
-  const { run, runIndex, stepIndex, isPlaying, hasNextRun, seekTo, togglePlaying } = playback;
+  const { run, runIndex, stepIndex, isPlaying, hasNextRun, seekTo, togglePlayback } = playback;
   const colors = useThemeColors();
   const stepCount = run.steps.length;
   const isAtEnd = stepIndex === stepCount - 1;
@@ -88,7 +88,7 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactEle
           <IconButton
             {...getPlayAction(isPlaying, isAtEnd)}
             iconSize={20}
-            onPress={togglePlaying}
+            onPress={togglePlayback}
             style={[styles.playButton, { backgroundColor: colors.fill }]}
           />
           <Button {...getForwardAction()} style={styles.stepButton} />

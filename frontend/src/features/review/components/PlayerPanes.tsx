@@ -1,5 +1,5 @@
 import type { GeneratedTask } from '@dry-run/engine';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/layout';
 import { Column } from '../../../components/ui';
@@ -10,17 +10,15 @@ import { usePeakHeight } from '../hooks/usePeakHeight';
 import type { Playback } from '../hooks/usePlayback';
 import { ProgramState } from './ProgramState';
 import { TraceTable } from './TraceTable';
+import { ViewSwitch, type ViewSwitchProps } from './ViewSwitch';
 
 const MIN_LISTING_FRACTION = 0.34;
 const TABLE_FRACTION = 0.55;
 const DENSE_FONT_SIZE_REDUCTION = 2;
 
-interface PlayerPanesProps {
+interface PlayerPanesProps extends ViewSwitchProps {
   task: GeneratedTask;
   playback: Playback;
-  isTableShown: boolean;
-  /** Shown between the panes. */
-  viewSwitch: ReactNode;
   maxHeight: number;
 }
 
@@ -31,14 +29,15 @@ interface PlayerPanesProps {
 export function PlayerPanes({
   task,
   playback,
-  isTableShown,
-  viewSwitch,
   maxHeight,
+  ...switchProps
 }: PlayerPanesProps): ReactElement {
-  const fontSizeReduction = useIsShortWindow() ? DENSE_FONT_SIZE_REDUCTION : 0;
+  const isShortWindow = useIsShortWindow();
+  const isTableShown = switchProps.view === 'table';
+  const fontSizeReduction = isShortWindow ? DENSE_FONT_SIZE_REDUCTION : 0;
   const fontSize = Math.max(usePreference('fontSize') - fontSizeReduction, MIN_FONT_SIZE);
   const [stateHeight, recordStateLayout] = usePeakHeight();
-  const switchHeight = viewSwitch ? MIN_TOUCH_SIZE + SPACING.sm : 0;
+  const switchHeight = isShortWindow ? 0 : MIN_TOUCH_SIZE + SPACING.sm;
   const sharedHeight = maxHeight - switchHeight - SPACING.sm;
   const lowerPaneHeight = isTableShown ? TABLE_FRACTION * sharedHeight : (stateHeight ?? 0);
   return (
@@ -51,7 +50,7 @@ export function PlayerPanes({
         highlightedLines={playback.step.lines}
         maxHeight={Math.max(sharedHeight - lowerPaneHeight, MIN_LISTING_FRACTION * sharedHeight)}
       />
-      {viewSwitch}
+      {!isShortWindow && <ViewSwitch {...switchProps} />}
       {isTableShown ? (
         <TraceTable playback={playback} />
       ) : (

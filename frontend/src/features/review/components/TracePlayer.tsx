@@ -1,26 +1,16 @@
-import { TOPIC_NAMES, type Trace } from '@dry-run/engine';
-import { useState, type ReactElement } from 'react';
+import type { Trace } from '@dry-run/engine';
+import { useCallback, useState, type ReactElement } from 'react';
 
-import {
-  Badge,
-  Screen,
-  SegmentedControl,
-  TextButton,
-  useAnnouncement,
-} from '../../../components/ui';
+import { Screen, useAnnouncement } from '../../../components/ui';
 import { describeStep, formatStepCounter } from '../describeStep';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { usePlayback } from '../hooks/usePlayback';
 import type { AnswerTilesProps } from './AnswerTiles';
 import { PlaybackControls } from './PlaybackControls';
 import { PlayerBody } from './PlayerBody';
 import { PlayerPanes } from './PlayerPanes';
-import { ReviewHeader } from './ReviewHeader';
 import { RunPicker } from './RunPicker';
 import { TaskSummary } from './TaskSummary';
-
-const VARIABLES_VIEW = { value: false, label: 'Variables' };
-const TABLE_VIEW = { value: true, label: 'Trace table' };
+import { ViewSwitchHeader, type PlayerView } from './ViewSwitch';
 
 function StepAnnouncement({ message }: { message: string }): null {
   useAnnouncement(message);
@@ -35,43 +25,27 @@ interface TracePlayerProps extends AnswerTilesProps {
 export function TracePlayer(props: TracePlayerProps): ReactElement {
   const { task, trace } = props;
   const playback = usePlayback(trace);
-  const { run, runIndex, step, stepIndex, actionCount, seekTo } = playback;
-  const [isTableShown, setIsTableShown] = useState(false);
-  const isSwitchInHeader = useIsShortWindow();
-  const otherView = isTableShown ? VARIABLES_VIEW : TABLE_VIEW;
-
-  function selectView(isTable: boolean): void {
-    setIsTableShown(isTable);
-    seekTo({ runIndex, stepIndex });
-  }
-
-  const viewSwitch = (
-    <SegmentedControl
-      label="View"
-      segments={[VARIABLES_VIEW, TABLE_VIEW]}
-      value={isTableShown}
-      onChange={selectView}
-      trackColor="border"
-    />
+  const { run, runIndex, step, stepIndex, actionCount, seekTo, pausePlayback } = playback;
+  const [view, setView] = useState<PlayerView>('variables');
+  const selectView = useCallback(
+    (nextView: PlayerView) => {
+      setView(nextView);
+      pausePlayback();
+    },
+    [pausePlayback]
   );
   return (
     <Screen>
-      <ReviewHeader>
-        {isSwitchInHeader ? (
-          <TextButton label={otherView.label} onPress={() => selectView(otherView.value)} />
-        ) : (
-          <Badge label={TOPIC_NAMES[task.topic]} />
-        )}
-      </ReviewHeader>
+      <ViewSwitchHeader topic={task.topic} view={view} onViewChange={selectView} />
       <PlayerBody
         actionCount={actionCount}
         renderPanes={maxHeight => (
           <PlayerPanes
             task={task}
             playback={playback}
-            isTableShown={isTableShown}
+            view={view}
+            onViewChange={selectView}
             maxHeight={maxHeight}
-            viewSwitch={isSwitchInHeader ? null : viewSwitch}
           />
         )}
       >

@@ -11,12 +11,13 @@ export interface Playback extends TracePosition {
   step: TraceStep;
   hasNextRun: boolean;
   isPlaying: boolean;
-  /** How many times `seekTo` and `togglePlaying` have been called. */
+  /** How many times the three functions below have been called. */
   actionCount: number;
   /** Pauses at `position`. */
   seekTo: (position: TracePosition) => void;
   /** At the last step, plays from the first. */
-  togglePlaying: () => void;
+  togglePlayback: () => void;
+  pausePlayback: () => void;
 }
 
 export function usePlayback(trace: Trace): Playback {
@@ -52,7 +53,12 @@ export function usePlayback(trace: Trace): Playback {
     setState({ ...position, isPlaying: false });
   }, []);
 
-  function togglePlaying(): void {
+  const pausePlayback = useCallback(() => {
+    countAction();
+    setState(current => ({ ...current, isPlaying: false }));
+  }, []);
+
+  function togglePlayback(): void {
     countAction();
     setState({
       runIndex,
@@ -62,5 +68,5 @@ export function usePlayback(trace: Trace): Playback {
   }
 
   const hasNextRun = runIndex < trace.runs.length - 1;
-  return { ...state, run, step, hasNextRun, actionCount, seekTo, togglePlaying };
+  return { ...state, run, step, hasNextRun, actionCount, seekTo, togglePlayback, pausePlayback };
 }
