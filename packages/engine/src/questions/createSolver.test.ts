@@ -99,6 +99,19 @@ describe('execution-count', () => {
     expect(solveQuestion({ kind: 'execution-count', functionName: 'f' }, items).expected).toBe('4');
   });
 
+  it.each([
+    ['How many times is f called?', printValues('n')],
+    [
+      'How many times is f called, counting the first call?',
+      createBranch('n > 0', [callProcedure('f(n - 1)')]),
+    ],
+  ])('mentions the first call only if a function makes the others: %s', (expected, statement) => {
+    const items = [defineFunction('f', ['n'], [statement]), callProcedure('f(3)')];
+    expect(solveQuestion({ kind: 'execution-count', functionName: 'f' }, items).prompt).toBe(
+      expected
+    );
+  });
+
   it('rejects a marked loop header', () => {
     const loop = markCounted(createForLoop({ counter: 'i', start: 0, end: 2 }, [printValues('i')]));
     expect(() => solveQuestion({ kind: 'execution-count' }, [loop])).toThrow(/simple statement/);
@@ -135,6 +148,13 @@ describe('questions with inputs', () => {
   it('finds a smaller input than sampleInput with the same output', () => {
     const question = { kind: 'smallest-input', min: 10, max: 30, sampleInput: 23 };
     expect(solveQuestion(question, items).expected).toBe('13');
+  });
+
+  it('quotes a target of several values', () => {
+    const question = { kind: 'smallest-input', min: 1, max: 9, sampleInput: 4 };
+    expect(solveQuestion(question, [readInput('x'), printValues('x', 0)]).prompt).toContain(
+      'prints “4 0”?'
+    );
   });
 
   it('rejects more than 50 candidates', () => {
