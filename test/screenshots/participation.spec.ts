@@ -144,3 +144,26 @@ test('expired session during a test', async ({ backend, page }) => {
   await page.getByText('Wrong tasks').waitFor();
   await captureScreen(page, 'participation-graded-at-closing');
 });
+
+test('timeout', async ({ backend, device, page }) => {
+  const published = await backend.publishTest({ timeLimitMin: 5 });
+  const path = `/participations/${published.test.id}`;
+  await device.launchApp(path);
+  await captureScreen(page, 'participation-not-joined');
+
+  await device.launchApp();
+  await joinTest(page, backend, published.test);
+  await enterAnswers(
+    page,
+    published.tasks.slice(0, 3).map(task => task.expected)
+  );
+  backend.clock.advanceBy({ minutes: 4 });
+  await device.launchApp(path);
+  await page.getByRole('timer', { name: /^\d+ s left/ }).waitFor();
+  await captureScreen(page, 'participation-last-minute');
+
+  backend.clock.advanceBy({ minutes: 1 });
+  await device.launchApp(path);
+  await page.getByText('Time ran out').waitFor();
+  await captureScreen(page, 'participation-timeout');
+});

@@ -1,3 +1,4 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 
@@ -6,12 +7,11 @@ import { AttemptBreakdown } from '../../result/components/AttemptBreakdown';
 import { ResultFooter } from '../../result/components/ResultFooter';
 import { ScoreCard } from '../../result/components/ScoreCard';
 import { useAttemptResult } from '../../result/hooks/useAttemptResult';
-import { useSyncStatus } from '../hooks/useSyncStatus';
+import { getSyncQueryKey } from '../hooks/useSyncStatus';
 import { patchParticipation } from '../participationStore';
 import {
   listCountedAnswers,
   listUncountedAnswers,
-  needsSync,
   type StoredParticipation,
 } from '../storedParticipation';
 import { DeliveryBadge } from './DeliveryBadge';
@@ -26,7 +26,10 @@ export function SubmissionOutcome({
 }): ReactElement {
   const { ownerId, testId, attemptId, submission, revealState } = participation;
   const resultQuery = useAttemptResult(attemptId);
-  const { requestSync } = useSyncStatus(participation);
+  const queryClient = useQueryClient();
+  const refresh = useMutation({
+    mutationFn: () => queryClient.invalidateQueries({ queryKey: getSyncQueryKey(participation) }),
+  });
 
   useFocusEffect(
     useCallback(() => {
@@ -36,7 +39,7 @@ export function SubmissionOutcome({
 
   return (
     <>
-      <ScreenBody onRefresh={needsSync(participation) ? requestSync : undefined}>
+      <ScreenBody isRefreshing={refresh.isPending} onRefresh={() => refresh.mutate()}>
         {submission ? (
           <ScoreCard
             correctCount={submission.score}
