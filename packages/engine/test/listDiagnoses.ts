@@ -1,7 +1,7 @@
-import { explainWrongAnswer } from '../src/misconceptions/diagnoseAnswer';
+import { explainWrongAnswers } from '../src/misconceptions/diagnoseAnswer';
 import type { Misconception } from '../src/misconceptions/misconception';
-import { findWrongAnswers } from '../src/misconceptions/wrongAnswers';
 import type { ProgramItem } from '../src/program/tree';
+import type { Question } from '../src/questions/question';
 import type { Lang } from '../src/task';
 import { createTestInstance } from './createTestInstance';
 
@@ -9,10 +9,10 @@ import { createTestInstance } from './createTestInstance';
 export function listDiagnoses(
   misconception: Misconception,
   items: ProgramItem[],
-  lang: Lang = 'py'
+  lang: Lang = 'py',
+  question?: Question
 ): string[] {
-  const instance = createTestInstance(items, lang);
-  return [...findWrongAnswers(instance, [misconception])]
-    .flatMap(wrongAnswer => explainWrongAnswer(instance, wrongAnswer) ?? [])
-    .map(({ line, explanation }) => `${line}: ${explanation}`);
+  return explainWrongAnswers(createTestInstance(items, lang, question), [misconception]).map(
+    ({ diagnosis }) => `${diagnosis.line}: ${diagnosis.explanation}`
+  );
 }

@@ -3,7 +3,15 @@ import type { Expression, ExpressionOf } from '../program/tree';
 import { getLength, getScope } from '../program/valueTypes';
 import { applyOperator, checkResult } from './arithmetic';
 import { EvaluationError } from './evaluationError';
-import { completeStep, createFrame, readArray, readVariable, type Machine } from './machine';
+import {
+  completeStep,
+  createFrame,
+  readArray,
+  readVariable,
+  writeVariable,
+  type Frame,
+  type Machine,
+} from './machine';
 import { getCellIndex, type Value } from './values';
 
 /** Keeps unbounded recursion far below the stack limit of the JavaScript engine. */
@@ -26,6 +34,22 @@ export function evaluateCellIndex(
 ): number {
   const indexValues = indexes.map(index => evaluateNumber(index, machine));
   return getCellIndex(name, readArray(name, machine), indexValues);
+}
+
+/** Runs in the caller's frame, after `callee` has returned. */
+function copyScalarsBack(call: ExpressionOf<'call'>, callee: Frame, machine: Machine): void {
+  getFunction(machine.program, call.name).parameters.forEach((parameter, index) => {
+    const argument = call.args[index];
+    const value = callee.variables.get(parameter.name);
+    if (value === undefined || typeof value === 'object') {
+      return;
+    }
+    if (argument?.kind === 'variable') {
+      writeVariable(argument.name, value, machine);
+    } else if (argument?.kind === 'element') {
+      readArray(argument.name, machine).cells[evaluateCellIndex(argument, machine)] = Number(value);
+    }
+  });
 }
 
 /** Returns the callee's result, or null for a procedure. */
@@ -52,6 +76,9 @@ export function callFunction(call: ExpressionOf<'call'>, machine: Machine): Valu
   }
   machine.executeBlock(body, machine);
   machine.frame = caller;
+  if (semantics.copiesScalarsBack) {
+    copyScalarsBack(call, frame, machine);
+  }
   return frame.returnValue;
 }
 

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildArrayUpdate } from '../../test/buildArrayUpdate';
 import { createProgram } from '../program/createProgram';
 import {
   ALL_LANGUAGES,
@@ -26,15 +27,6 @@ function getOutput(items, lang = 'py') {
 /** In the order Python, C++, Java, Pascal. */
 function listOutputs(items) {
   return ALL_LANGUAGES.map(lang => getOutput(items, lang));
-}
-
-function buildArrayUpdate(parameter) {
-  return [
-    defineFunction('f', [parameter], [assignValue('b[0]', '=', 9)]),
-    declareArray('a', [1]),
-    callProcedure('f(a)'),
-    printValues('a[0]'),
-  ];
 }
 
 describe('runProgram', () => {

@@ -8,6 +8,8 @@ export interface Semantics {
   formatBoolean: (value: boolean) => string;
   formatReal: (value: number) => string;
   isArrayCopied: (parameter: Parameter) => boolean;
+  /** Whether a call copies each scalar parameter back to the variable or element passed to it. */
+  copiesScalarsBack: boolean;
   /** Whether a `for` counter also takes the value that fails the loop's test. */
   assignsCounterPastBound: boolean;
   /** Whether a real that is not exact in two decimals stops the run. */
@@ -37,6 +39,7 @@ export const SEMANTICS: Record<Lang, Semantics> = {
     formatBoolean: value => (value ? 'True' : 'False'),
     formatReal: formatWithFraction,
     isArrayCopied: () => false,
+    copiesScalarsBack: false,
     assignsCounterPastBound: false,
     requiresExactReals: true,
   },
@@ -45,6 +48,7 @@ export const SEMANTICS: Record<Lang, Semantics> = {
     formatBoolean: value => (value ? '1' : '0'),
     formatReal: String,
     isArrayCopied: () => false,
+    copiesScalarsBack: false,
     assignsCounterPastBound: true,
     requiresExactReals: true,
   },
@@ -53,6 +57,7 @@ export const SEMANTICS: Record<Lang, Semantics> = {
     formatBoolean: String,
     formatReal: formatWithFraction,
     isArrayCopied: () => false,
+    copiesScalarsBack: false,
     assignsCounterPastBound: true,
     requiresExactReals: true,
   },
@@ -61,6 +66,7 @@ export const SEMANTICS: Record<Lang, Semantics> = {
     formatBoolean: value => (value ? 'TRUE' : 'FALSE'),
     formatReal: value => value.toFixed(2),
     isArrayCopied: parameter => !parameter.isVar,
+    copiesScalarsBack: false,
     assignsCounterPastBound: false,
     requiresExactReals: true,
   },

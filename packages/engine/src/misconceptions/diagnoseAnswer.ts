@@ -2,7 +2,11 @@ import { restoreInstance } from '../generator/restoreInstance';
 import type { TaskInstance } from '../generator/taskInstance';
 import { isAnswerCorrect } from '../grading/answerMatching';
 import { getStatementLines } from '../printers/listingWriter';
+import { listInputNames } from '../program/traversal';
 import type { GeneratedTask } from '../task';
+import { findDecidingInput } from './findDecidingInput';
+import type { Misconception } from './misconception';
+import { recordSteps } from './recordSteps';
 import { findWrongAnswers, type WrongAnswer } from './wrongAnswers';
 
 export interface Diagnosis {
@@ -14,19 +18,25 @@ export interface Diagnosis {
   line: number;
 }
 
-export function explainWrongAnswer(
-  { listing }: TaskInstance,
-  { misconception, misreading, answer }: WrongAnswer
-): Diagnosis | null {
-  const explanation = misreading.explain();
+/** Names the run that an explanation takes its values from; empty if there is only one run. */
+function describeInput({ program }: TaskInstance, input: number[]): string {
+  const assignments = listInputNames(program).map((name, index) => `\`${name} = ${input[index]}\``);
+  return assignments.length > 0 ? ` (try the input ${assignments.join(', ')})` : '';
+}
+
+function explainWrongAnswer(instance: TaskInstance, wrongAnswer: WrongAnswer): Diagnosis | null {
+  const { misconception, misreading, answer } = wrongAnswer;
+  const input = findDecidingInput(instance, wrongAnswer);
+  const explanation = misreading.explain(recordSteps(instance, input));
   if (explanation === null) {
     return null;
   }
+  const { statement, premise, correction } = explanation;
   return {
     misconceptionId: misconception.id,
     title: misconception.title,
-    explanation: `${answer} is what you get if ${explanation.premise}. ${explanation.correction}`,
-    line: getStatementLines(listing, explanation.statement).first,
+    explanation: `${answer} is what you get if ${premise}${describeInput(instance, input)}. ${correction}`,
+    line: getStatementLines(instance.listing, statement).first,
   };
 }
 
@@ -49,14 +59,26 @@ export function diagnoseAnswer(task: GeneratedTask, given: string): Diagnosis | 
   return null;
 }
 
-/** Returns each distinct pair of a misconception and the wrong answer that it gives for `task`. */
-export function listMisconceptionAnswers(task: GeneratedTask): { id: string; answer: string }[] {
-  const instance = restoreInstance(task);
-  const pairs = new Map<string, { id: string; answer: string }>();
-  for (const { misconception, misreading, answer } of instance ? findWrongAnswers(instance) : []) {
-    if (misreading.explain() !== null) {
-      pairs.set(`${misconception.id} ${answer}`, { id: misconception.id, answer });
+/** Returns the first diagnosis of each distinct pair of a misconception and a wrong answer. */
+export function explainWrongAnswers(
+  instance: TaskInstance,
+  misconceptions?: readonly Misconception[]
+): { answer: string; diagnosis: Diagnosis }[] {
+  const pairs = new Map<string, { answer: string; diagnosis: Diagnosis }>();
+  for (const wrongAnswer of findWrongAnswers(instance, misconceptions)) {
+    const { misconception, answer } = wrongAnswer;
+    const key = `${misconception.id} ${answer}`;
+    const diagnosis = pairs.has(key) ? null : explainWrongAnswer(instance, wrongAnswer);
+    if (diagnosis !== null) {
+      pairs.set(key, { answer, diagnosis });
     }
   }
   return [...pairs.values()];
+}
+
+/** Returns each distinct pair of a misconception and the wrong answer that it gives for `task`. */
+export function listMisconceptionAnswers(task: GeneratedTask): { id: string; answer: string }[] {
+  const instance = restoreInstance(task);
+  const pairs = instance === null ? [] : explainWrongAnswers(instance);
+  return pairs.map(({ answer, diagnosis }) => ({ id: diagnosis.misconceptionId, answer }));
 }

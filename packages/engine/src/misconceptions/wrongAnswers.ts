@@ -1,12 +1,16 @@
 import { catchEvaluationError } from '../evaluator/evaluationError';
 import { runProgram } from '../evaluator/runProgram';
 import type { TaskInstance } from '../generator/taskInstance';
-import { splitAnswer } from '../generator/taskLimits';
+import { MAX_ANSWER_VALUE_COUNT, splitAnswer } from '../generator/taskLimits';
 import { isAnswerCorrect } from '../grading/answerMatching';
+import { listExpressions, listStatements } from '../program/traversal';
+import type { Runner } from '../questions/question';
 import type { Misconception, Misreading } from './misconception';
 import { MISCONCEPTIONS } from './registry';
 
 const MIN_STEP_LIMIT = 300;
+/** No learner types an answer longer than this. */
+const MAX_MISREAD_VALUE_COUNT = 2 * MAX_ANSWER_VALUE_COUNT;
 
 export interface WrongAnswer {
   misconception: Misconception;
@@ -15,27 +19,37 @@ export interface WrongAnswer {
   answer: string;
 }
 
-/** Returns an empty answer if the run fails, as with an endless loop or an index out of bounds. */
-function findMisreadAnswer(instance: TaskInstance, misreading: Misreading): string {
-  const program = misreading.program ?? instance.program;
-  const semantics = { ...instance.semantics, requiresExactReals: false, ...misreading.semantics };
+/** Returns a runner for `instance` with its program or semantics replaced by `overrides`. */
+export function createRunner(
+  instance: TaskInstance,
+  overrides: Pick<Misreading, 'program' | 'semantics'> = {}
+): Runner {
+  const program = overrides.program ?? instance.program;
+  const semantics = { ...instance.semantics, requiresExactReals: false, ...overrides.semantics };
   const stepLimit = Math.max(MIN_STEP_LIMIT, 2 * instance.statistics.maxStepCount);
-  const answer = catchEvaluationError(() =>
-    instance.solver.findAnswer(options => runProgram(program, { semantics, stepLimit, ...options }))
-  );
-  return typeof answer === 'string' ? splitAnswer(answer).join(' ') : '';
+  return options => runProgram(program, { semantics, stepLimit, ...options });
 }
 
-/** Lazily yields each misreading that gives an answer other than the expected one. */
+/** Returns null if the run fails, as with an endless loop or an index out of bounds. */
+function findMisreadAnswer(instance: TaskInstance, misreading: Misreading): string | null {
+  const run = createRunner(instance, misreading);
+  const answer = catchEvaluationError(() => instance.solver.findAnswer(run));
+  const values = typeof answer === 'string' ? splitAnswer(answer) : [];
+  return values.length > 0 && values.length <= MAX_MISREAD_VALUE_COUNT ? values.join(' ') : null;
+}
+
+/** Lazily yields, in order of priority, each misreading that gives an incorrect answer. */
 export function* findWrongAnswers(
   instance: TaskInstance,
   misconceptions = MISCONCEPTIONS
 ): Generator<WrongAnswer> {
-  const key = { expected: instance.expected, resultType: instance.solver.resultType };
+  const { program, expected, solver } = instance;
+  const key = { expected, resultType: solver.resultType };
+  const nodes = { statements: listStatements(program), expressions: listExpressions(program) };
   for (const misconception of misconceptions) {
-    for (const misreading of misconception.listMisreadings(instance)) {
+    for (const misreading of misconception.listMisreadings(instance, nodes)) {
       const answer = findMisreadAnswer(instance, misreading);
-      if (answer !== '' && !isAnswerCorrect(key, answer)) {
+      if (answer !== null && answer !== expected && !isAnswerCorrect(key, answer)) {
         yield { misconception, misreading, answer };
       }
     }

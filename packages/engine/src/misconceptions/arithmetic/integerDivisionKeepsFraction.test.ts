@@ -9,10 +9,10 @@ import {
 import { integerDivisionKeepsFraction } from './integerDivisionKeepsFraction';
 
 it.each([
-  ['py', '`7 // 2` keeps its fraction. `//` always gives a whole number, here 3.'],
+  ['py', '`//` keeps the fraction. It always gives a whole number: `7 // 2` is 3.'],
   [
     'java',
-    '`7 / 2` keeps its fraction. `/` between two integers always gives a whole number, here 3.',
+    '`/` between two integers keeps the fraction. It always gives a whole number: `7 / 2` is 3.',
   ],
 ])('explains the fraction in %s', (lang, text) => {
   expect(listDiagnoses(integerDivisionKeepsFraction, [printValues('7 // 2')], lang)).toEqual([

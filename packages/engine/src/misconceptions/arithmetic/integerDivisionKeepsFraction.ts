@@ -1,10 +1,11 @@
 import type { TaskInstance } from '../../generator/taskInstance';
 import type { Explanation, Misconception } from '../misconception';
-import { findOperation, printOperation, usesOperator } from '../operations';
+import type { RecordedStep } from '../recordSteps';
+import { findOperation, printOperation, usesOperator } from '../shared/operations';
 
-function explainFraction(instance: TaskInstance): Explanation | null {
+function explainFraction(instance: TaskInstance, steps: RecordedStep[]): Explanation | null {
   const division = findOperation(
-    instance,
+    steps,
     ({ expression, left, right }) => expression.operator === '//' && left % right !== 0
   );
   if (division === null) {
@@ -17,8 +18,8 @@ function explainFraction(instance: TaskInstance): Explanation | null {
   const quotient = instance.semantics.calculateQuotient(division.left, division.right);
   return {
     statement: division.step.statement,
-    premise: `\`${printOperation(division)}\` keeps its fraction`,
-    correction: `${subject} always gives a whole number, here ${quotient}.`,
+    premise: `${subject} keeps the fraction`,
+    correction: `It always gives a whole number: \`${printOperation(division)}\` is ${quotient}.`,
   };
 }
 
@@ -26,14 +27,14 @@ export const integerDivisionKeepsFraction: Misconception = {
   id: 'integer-division-keeps-fraction',
   title: 'Integer division drops the fraction',
   classSummary: 'kept the fraction in an integer division',
-  listMisreadings: instance => {
-    if (!usesOperator(instance.program, '//')) {
+  listMisreadings: (instance, nodes) => {
+    if (!usesOperator(nodes, '//')) {
       return [];
     }
     return [
       {
         semantics: { calculateQuotient: (dividend, divisor) => dividend / divisor },
-        explain: () => explainFraction(instance),
+        explain: steps => explainFraction(instance, steps),
       },
     ];
   },

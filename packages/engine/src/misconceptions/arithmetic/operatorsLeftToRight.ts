@@ -1,13 +1,12 @@
 import { applyOperator } from '../../evaluator/arithmetic';
 import type { Semantics } from '../../evaluator/semantics';
-import type { TaskInstance } from '../../generator/taskInstance';
-import { mapOperands, mapProgram } from '../../program/mapProgram';
-import { listExpressions } from '../../program/traversal';
+import { mapOperands } from '../../program/mapProgram';
+import { flattenExpressions, getRootExpressions } from '../../program/traversal';
 import type { Expression, ExpressionOf } from '../../program/tree';
-import { printWithValues } from '../../trace/stepText';
 import type { Explanation, Misconception } from '../misconception';
-import { findOperation } from '../operations';
 import type { RecordedStep } from '../recordSteps';
+import { quoteExpression, quoteWithValues } from '../shared/quoting';
+import { listExpressionMisreadings } from '../shared/targetMisreadings';
 
 type Binary = ExpressionOf<'binary'>;
 
@@ -15,7 +14,7 @@ function isProduct(expression: Expression): expression is Binary {
   return expression.kind === 'binary' && ['*', '/', '//', '%'].includes(expression.operator);
 }
 
-function isSumWithProduct(expression: Expression): boolean {
+function isSumWithProduct(expression: Expression): expression is Binary {
   return (
     expression.kind === 'binary' &&
     ['+', '-'].includes(expression.operator) &&
@@ -31,8 +30,8 @@ function regroupSum(sum: Binary): Binary {
 
 /** Works from the outside in, so that a regrouped parenthesis is not mistaken for a product. */
 function regroupExpression(expression: Expression): Expression {
-  const isRegrouped = expression.kind === 'binary' && isSumWithProduct(expression);
-  return mapOperands(isRegrouped ? regroupSum(expression) : expression, regroupExpression);
+  const regrouped = isSumWithProduct(expression) ? regroupSum(expression) : expression;
+  return mapOperands(regrouped, regroupExpression);
 }
 
 /** Evaluates a result of `regroupSum`, whose untouched operands have values in `step`. */
@@ -54,22 +53,28 @@ function evaluateRegrouped(
   return Number(applyOperator(expression.operator, left, right, semantics));
 }
 
-function explainPrecedence(instance: TaskInstance): Explanation | null {
-  const sum = findOperation(
-    instance,
-    ({ expression, step }) =>
-      isSumWithProduct(expression) &&
-      evaluateRegrouped(regroupSum(expression), step, instance.semantics) !==
-        step.values.get(expression)
-  );
-  if (sum === null) {
+function listSums(root: Expression): Binary[] {
+  return flattenExpressions([root]).filter(isSumWithProduct);
+}
+
+function explainPrecedence(
+  semantics: Semantics,
+  root: Expression,
+  step: RecordedStep
+): Explanation | null {
+  const sum = listSums(root)
+    .filter(candidate => step.values.has(candidate))
+    .find(
+      candidate =>
+        evaluateRegrouped(regroupSum(candidate), step, semantics) !== step.values.get(candidate)
+    );
+  if (sum === undefined) {
     return null;
   }
-  const { expression, step } = sum;
   return {
     statement: step.statement,
-    premise: `\`${printWithValues(expression, step)}\` is worked out from left to right`,
-    correction: `\`${printWithValues(expression.right, step)}\` comes first, before the \`${expression.operator}\`.`,
+    premise: `${quoteExpression(root, step)} is worked out from left to right`,
+    correction: `${quoteWithValues(sum.right, step)} comes first, before the \`${sum.operator}\`.`,
   };
 }
 
@@ -77,13 +82,14 @@ export const operatorsLeftToRight: Misconception = {
   id: 'operators-left-to-right',
   title: 'Operators applied from left to right',
   classSummary: 'applied the operators from left to right',
-  listMisreadings: instance => {
-    if (!listExpressions(instance.program).some(isSumWithProduct)) {
+  listMisreadings: ({ program, semantics }, { statements, expressions }) => {
+    if (!expressions.some(isSumWithProduct)) {
       return [];
     }
-    const program = mapProgram(instance.program, {
-      mapExpression: (_mapped, original) => regroupExpression(original),
+    return listExpressionMisreadings(program, {
+      targets: statements.flatMap(getRootExpressions).filter(root => listSums(root).length > 0),
+      rewriteTarget: regroupExpression,
+      explainStep: (root, step) => explainPrecedence(semantics, root, step),
     });
-    return [{ program, explain: () => explainPrecedence(instance) }];
   },
 };

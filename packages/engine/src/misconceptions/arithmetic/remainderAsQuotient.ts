@@ -1,15 +1,17 @@
 import type { TaskInstance } from '../../generator/taskInstance';
 import type { BinaryOperator } from '../../program/tree';
 import type { Explanation, Misconception, Misreading } from '../misconception';
-import { findOperation, printOperation, usesOperator } from '../operations';
+import type { RecordedStep } from '../recordSteps';
+import { findOperation, printOperation, usesOperator } from '../shared/operations';
 
 function explainConfusion(
   instance: TaskInstance,
-  misreadOperators: BinaryOperator[]
+  misreadOperators: BinaryOperator[],
+  steps: RecordedStep[]
 ): Explanation | null {
   const { calculateQuotient, calculateRemainder } = instance.semantics;
   const operation = findOperation(
-    instance,
+    steps,
     ({ expression, left, right }) =>
       misreadOperators.includes(expression.operator) &&
       calculateQuotient(left, right) !== calculateRemainder(left, right)
@@ -17,24 +19,23 @@ function explainConfusion(
   if (operation === null) {
     return null;
   }
-  const { step, expression, left, right } = operation;
+  const { step, expression } = operation;
   const { operators } = step.syntax;
-  const quotient = `the quotient, ${calculateQuotient(left, right)}`;
-  const remainder = `the remainder, ${calculateRemainder(left, right)}`;
   const [actual, assumed] =
-    expression.operator === '%' ? [remainder, quotient] : [quotient, remainder];
-  const code = `\`${printOperation(operation)}\``;
+    expression.operator === '%' ? ['remainder', 'quotient'] : ['quotient', 'remainder'];
+  const operator = `\`${operators[expression.operator].text}\``;
+  const example = `\`${printOperation(operation)}\` is ${Number(step.values.get(expression))}`;
   if (misreadOperators.length > 1) {
     return {
       statement: step.statement,
       premise: `\`${operators['//'].text}\` and \`${operators['%'].text}\` change places`,
-      correction: `${code} is ${actual}.`,
+      correction: `${operator} gives the ${actual}: ${example}.`,
     };
   }
   return {
     statement: step.statement,
-    premise: `${code} is read as ${assumed}`,
-    correction: `\`${operators[expression.operator].text}\` gives ${actual}.`,
+    premise: `${operator} is read as the ${assumed} of a division`,
+    correction: `It gives the ${actual}: ${example}.`,
   };
 }
 
@@ -45,7 +46,7 @@ function createMisreading(instance: TaskInstance, misreadOperators: BinaryOperat
       calculateQuotient: misreadOperators.includes('//') ? calculateRemainder : calculateQuotient,
       calculateRemainder: misreadOperators.includes('%') ? calculateQuotient : calculateRemainder,
     },
-    explain: () => explainConfusion(instance, misreadOperators),
+    explain: steps => explainConfusion(instance, misreadOperators, steps),
   };
 }
 
@@ -53,10 +54,8 @@ export const remainderAsQuotient: Misconception = {
   id: 'remainder-as-quotient',
   title: 'Remainder and quotient mixed up',
   classSummary: 'mixed up the remainder and the quotient',
-  listMisreadings: instance => {
-    const operators = (['%', '//'] as const).filter(operator =>
-      usesOperator(instance.program, operator)
-    );
+  listMisreadings: (instance, nodes) => {
+    const operators = (['%', '//'] as const).filter(operator => usesOperator(nodes, operator));
     const misreadings = operators.map(operator => createMisreading(instance, [operator]));
     return operators.length > 1
       ? [...misreadings, createMisreading(instance, operators)]

@@ -1,15 +1,19 @@
 import type { TaskInstance } from '../../generator/taskInstance';
-import { printExpression } from '../../printers/printExpression';
 import { addOffset } from '../../program/expressions';
 import { replaceStatement } from '../../program/mapProgram';
-import { hasJump, isLoop, listStatements } from '../../program/traversal';
+import { hasJump, isLoop } from '../../program/traversal';
 import type { StatementOf } from '../../program/tree';
-import { printRangeWithValues, printWithValues } from '../../trace/stepText';
 import type { Explanation, Misconception, Misreading } from '../misconception';
-import { recordSteps } from '../recordSteps';
+import { filterSteps, type RecordedStep } from '../recordSteps';
+import { describeCondition, quoteExpression } from '../shared/quoting';
+import { describeRange } from './describeRange';
 
-function explainForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Explanation | null {
-  const exits = recordSteps(instance, loop).filter(step => step.kind === 'loop-end');
+function explainForLoop(
+  { semantics }: TaskInstance,
+  loop: StatementOf<'for'>,
+  steps: RecordedStep[]
+): Explanation | null {
+  const exits = filterSteps(steps, loop).filter(step => step.kind === 'loop-end');
   const [exit] = exits;
   if (exit === undefined) {
     return null;
@@ -21,19 +25,19 @@ function explainForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Expla
     premise: exits.every(step => step.result === extraValue)
       ? `the loop also runs for ${extraStep}`
       : `the loop always takes one extra step, the first time for ${extraStep}`,
-    correction: `\`${printRangeWithValues(loop, exit)}\` stops before ${extraValue}.`,
+    correction: describeRange(loop, exit, semantics),
   };
 }
 
-function explainWhileLoop(instance: TaskInstance, loop: StatementOf<'while'>): Explanation | null {
-  const exit = recordSteps(instance, loop).find(step => step.result === false);
+function explainWhileLoop(loop: StatementOf<'while'>, steps: RecordedStep[]): Explanation | null {
+  const exit = filterSteps(steps, loop).find(step => step.result === false);
   if (exit === undefined) {
     return null;
   }
   return {
     statement: loop,
-    premise: `the loop runs once more after \`${printExpression(loop.condition, exit)}\` turns false`,
-    correction: `\`${printWithValues(loop.condition, exit)}\` is false, so the loop ends there.`,
+    premise: `the loop runs once more after ${quoteExpression(loop.condition, exit)} turns false`,
+    correction: `${describeCondition(loop.condition, exit)}, so the loop ends there.`,
   };
 }
 
@@ -46,21 +50,19 @@ function listLoopMisreadings(
       ...loop,
       bound: addOffset(loop.bound, loop.step),
     });
-    return [{ program, explain: () => explainForLoop(instance, loop) }];
+    return [{ program, explain: steps => explainForLoop(instance, loop, steps) }];
   }
   if (hasJump(loop.body, 'break') || hasJump(loop.body, 'continue')) {
     return [];
   }
   const program = replaceStatement(instance.program, loop, [loop, ...loop.body]);
-  return [{ program, explain: () => explainWhileLoop(instance, loop) }];
+  return [{ program, explain: steps => explainWhileLoop(loop, steps) }];
 }
 
 export const loopExtraIteration: Misconception = {
   id: 'loop-extra-iteration',
   title: 'Loop ran one step too far',
   classSummary: 'ran the loop one step too far',
-  listMisreadings: instance =>
-    listStatements(instance.program)
-      .filter(isLoop)
-      .flatMap(loop => listLoopMisreadings(instance, loop)),
+  listMisreadings: (instance, { statements }) =>
+    statements.filter(isLoop).flatMap(loop => listLoopMisreadings(instance, loop)),
 };

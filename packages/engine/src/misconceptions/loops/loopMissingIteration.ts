@@ -1,13 +1,19 @@
-import type { TaskInstance } from '../../generator/taskInstance';
+import { observeRun, type TaskInstance } from '../../generator/taskInstance';
 import { assignValue, declareVariable } from '../../program/builders';
-import { addOffset, createBinary, isInLoopRange } from '../../program/expressions';
+import {
+  addOffset,
+  createBinary,
+  getLiteralNumber,
+  isInLoopRange,
+} from '../../program/expressions';
 import { replaceStatement } from '../../program/mapProgram';
 import { parseExpression } from '../../program/parseExpression';
-import { hasJump, isLoop, listInputNames, listStatements } from '../../program/traversal';
+import { hasJump, isLoop, listInputNames } from '../../program/traversal';
 import type { StatementOf } from '../../program/tree';
-import { printRangeWithValues, printWithValues } from '../../trace/stepText';
 import type { Explanation, Misconception, Misreading } from '../misconception';
-import { recordSteps, type RecordedStep } from '../recordSteps';
+import { filterSteps, type RecordedStep } from '../recordSteps';
+import { quoteWithValues } from '../shared/quoting';
+import { describeRange } from './describeRange';
 
 /** No template can use this name, because it has an underscore. */
 const COUNTER_NAME = 'iteration_count';
@@ -20,8 +26,12 @@ function isLastIteration(
   return kind === 'loop-next' && !isInLoopRange(loop, Number(result) + loop.step, bound);
 }
 
-function explainForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Explanation | null {
-  const lastIterations = recordSteps(instance, loop).filter(step => isLastIteration(loop, step));
+function explainForLoop(
+  { semantics }: TaskInstance,
+  loop: StatementOf<'for'>,
+  steps: RecordedStep[]
+): Explanation | null {
+  const lastIterations = filterSteps(steps, loop).filter(step => isLastIteration(loop, step));
   const [lastIteration] = lastIterations;
   if (lastIteration === undefined) {
     return null;
@@ -33,16 +43,59 @@ function explainForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Expla
     premise: lastIterations.every(step => step.result === lastValue)
       ? `the loop stops before ${lastStep}`
       : `the loop always stops one step early, the first time before ${lastStep}`,
-    correction: `\`${printRangeWithValues(loop, lastIteration)}\` includes ${lastValue}.`,
+    correction: describeRange(loop, lastIteration, semantics),
   };
 }
 
+function skipFirstIteration({ program }: TaskInstance, loop: StatementOf<'for'>): Misreading {
+  const { counter, start, step } = loop;
+  return {
+    program: replaceStatement(program, loop, { ...loop, start: addOffset(start, step) }),
+    explain: () => ({
+      statement: loop,
+      premise: `the loop starts at \`${counter} = ${step}\``,
+      correction: `It really starts one step earlier, at \`${counter} = 0\`.`,
+    }),
+  };
+}
+
+/** Drops the last iteration or, from a loop that counts from 0, the first. */
 function shortenForLoop(instance: TaskInstance, loop: StatementOf<'for'>): Misreading[] {
   const program = replaceStatement(instance.program, loop, {
     ...loop,
     bound: addOffset(loop.bound, -loop.step),
   });
-  return [{ program, explain: () => explainForLoop(instance, loop) }];
+  const earlyExit: Misreading = {
+    program,
+    explain: steps => explainForLoop(instance, loop, steps),
+  };
+  return getLiteralNumber(loop.start) === 0
+    ? [earlyExit, skipFirstIteration(instance, loop)]
+    : [earlyExit];
+}
+
+function explainWhileLoop(loop: StatementOf<'while'>, steps: RecordedStep[]): Explanation | null {
+  const lastIteration = filterSteps(steps, loop)
+    .reverse()
+    .find(test => test.result === true);
+  if (lastIteration === undefined) {
+    return null;
+  }
+  return {
+    statement: loop,
+    premise: 'the loop skips its last step',
+    correction: `${quoteWithValues(loop.condition, lastIteration)} is still true, so the loop runs once more.`,
+  };
+}
+
+function listConditionResults(instance: TaskInstance, loop: StatementOf<'while'>): boolean[] {
+  const results: boolean[] = [];
+  observeRun(instance, [], ({ kind, statement, result }) => {
+    if (statement === loop && kind === 'condition') {
+      results.push(result === true);
+    }
+  });
+  return results;
 }
 
 /** Applies to a loop that is entered once, since only then is its iteration count a constant. */
@@ -50,10 +103,9 @@ function shortenWhileLoop(instance: TaskInstance, loop: StatementOf<'while'>): M
   if (hasJump(loop.body, 'break') || listInputNames(instance.program).length > 0) {
     return [];
   }
-  const tests = recordSteps(instance, loop).filter(step => step.kind === 'condition');
-  const iterationCount = tests.findIndex(step => step.result === false);
-  const lastIteration = tests[iterationCount - 1];
-  if (lastIteration === undefined || iterationCount !== tests.length - 1) {
+  const results = listConditionResults(instance, loop);
+  const iterationCount = results.indexOf(false);
+  if (iterationCount < 1 || iterationCount !== results.length - 1) {
     return [];
   }
   const limit = parseExpression(`${COUNTER_NAME} < ${iterationCount - 1}`);
@@ -65,20 +117,15 @@ function shortenWhileLoop(instance: TaskInstance, loop: StatementOf<'while'>): M
       body: [assignValue(COUNTER_NAME, '+=', 1), ...loop.body],
     },
   ]);
-  const explain = (): Explanation => ({
-    statement: loop,
-    premise: 'the loop skips its last step',
-    correction: `\`${printWithValues(loop.condition, lastIteration)}\` is still true, so the loop runs once more.`,
-  });
-  return [{ program, explain }];
+  return [{ program, explain: steps => explainWhileLoop(loop, steps) }];
 }
 
 export const loopMissingIteration: Misconception = {
   id: 'loop-missing-iteration',
   title: 'Loop stopped one step early',
   classSummary: 'stopped the loop one step early',
-  listMisreadings: instance =>
-    listStatements(instance.program)
+  listMisreadings: (instance, { statements }) =>
+    statements
       .filter(isLoop)
       .flatMap(loop =>
         loop.kind === 'for' ? shortenForLoop(instance, loop) : shortenWhileLoop(instance, loop)

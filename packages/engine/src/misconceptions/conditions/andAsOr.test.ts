@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { listDiagnoses } from '../../../test/listDiagnoses';
+import { declareVariable, printValues } from '../../templates/authoring';
+import { andAsOr } from './andAsOr';
+
+it('explains a conjunction', () => {
+  const items = [
+    declareVariable('p', 'true'),
+    declareVariable('q', 'false'),
+    printValues('p && q'),
+  ];
+  expect(listDiagnoses(andAsOr, items)).toEqual([
+    '3: True is what you get if `and` is read as `or` in `p and q`. `and` needs both sides to be true, but `q` is false.',
+  ]);
+});
+
+it('explains a disjunction', () => {
+  const items = [declareVariable('x', 5), printValues('x < 2 || x > 4')];
+  expect(listDiagnoses(andAsOr, items, 'java')).toEqual([
+    '2: false is what you get if `||` is read as `&&` in `x < 2 || x > 4`. `||` needs only one true side, and `5 > 4` is true.',
+  ]);
+});
+
+it('yields nothing when both operands are false', () => {
+  const items = [printValues('1 > 2 && 1 > 3')];
+  expect(listDiagnoses(andAsOr, items)).toEqual([]);
+});
