@@ -1,6 +1,7 @@
 import { normalizeAnswer } from '../grading/answerMatching';
 import { findWrongAnswers } from '../misconceptions/wrongAnswers';
 import { createMutator } from './nearAnswers';
+import { hasSameShape, isPlausibleOption } from './optionPlausibility';
 import { drawInteger, drawItem, shuffleItems, type Random } from './random';
 import type { TaskInstance } from './taskInstance';
 import { MAX_ANSWER_VALUE_COUNT, splitAnswer } from './taskLimits';
@@ -58,13 +59,27 @@ class OptionSet {
   }
 }
 
+function fillWithMisconceptionAnswers(optionSet: OptionSet, instance: TaskInstance): void {
+  const expectedValues = splitAnswer(instance.expected);
+  for (const { answer } of findWrongAnswers(instance)) {
+    const values = splitAnswer(answer);
+    if (isPlausibleOption(values, expectedValues)) {
+      optionSet.offerCandidate(values);
+    }
+    if (optionSet.isFull) {
+      return;
+    }
+  }
+}
+
 /**
- * Mutates any option, and at first only at one index. Otherwise the expected answer would be the
- * option that has the most in common with the others.
+ * Mutates any option of the expected answer's shape, and at first only at one index. Otherwise the
+ * expected answer would be the option that has the most, or the least, in common with the others.
  */
 function fillWithNearAnswers(optionSet: OptionSet, instance: TaskInstance, random: Random): void {
   const mutateValues = createMutator(instance, random);
-  const lastIndex = splitAnswer(instance.expected).length - 1;
+  const expectedValues = splitAnswer(instance.expected);
+  const lastIndex = expectedValues.length - 1;
   // The first value of a value-sequence can be read off the listing.
   const firstIndex = instance.question.kind === 'value-sequence' ? Math.min(1, lastIndex) : 0;
   let index = drawInteger(random, firstIndex, lastIndex);
@@ -72,7 +87,10 @@ function fillWithNearAnswers(optionSet: OptionSet, instance: TaskInstance, rando
     if (attempt >= MUTATIONS_PER_PASS) {
       index = drawInteger(random, firstIndex, lastIndex);
     }
-    optionSet.offerCandidate(mutateValues(splitAnswer(drawItem(random, optionSet.options)), index));
+    const sources = optionSet.options
+      .map(splitAnswer)
+      .filter(values => hasSameShape(values, expectedValues));
+    optionSet.offerCandidate(mutateValues(drawItem(random, sources), index));
   }
 }
 
@@ -83,9 +101,7 @@ function fillWithNearAnswers(optionSet: OptionSet, instance: TaskInstance, rando
 export function buildOptions(instance: TaskInstance, random: Random): string[] | null {
   const expected = splitAnswer(instance.expected).join(' ');
   const optionSet = new OptionSet(expected, drawInteger(random, 0, OPTION_COUNT - 1));
-  for (const { answer } of shuffleItems(random, [...findWrongAnswers(instance)])) {
-    optionSet.offerCandidate(splitAnswer(answer));
-  }
+  fillWithMisconceptionAnswers(optionSet, instance);
   fillWithNearAnswers(optionSet, instance, random);
   const options = [...optionSet.options, ...optionSet.surplus].slice(0, OPTION_COUNT);
   return options.length === OPTION_COUNT ? shuffleItems(random, options) : null;
