@@ -1,4 +1,4 @@
-import { generateTask, listMisconceptionAnswers, TEMPLATES, TOPIC_IDS } from '@dry-run/engine';
+import { listMisconceptionAnswers, TOPIC_IDS } from '@dry-run/engine';
 
 import {
   answerTasks,
@@ -11,6 +11,7 @@ import {
   swipeLeft,
 } from '../e2e/steps/learner';
 import { expect, test } from '../e2e/support/fixtures';
+import { findLargestTask } from '../support/findLargestTask';
 import { captureScreen } from './support/captureScreen';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -18,13 +19,6 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 function findExplainedOption(task) {
   return listMisconceptionAnswers(task).find(({ answer }) => task.options?.includes(answer))
     ?.answer;
-}
-
-function findLongestTask() {
-  const tasks = TEMPLATES.flatMap(({ id, languages }) =>
-    languages.map(lang => generateTask({ templateId: id, lang, seed: 1 }))
-  );
-  return tasks.sort((left, right) => right.code.length - left.code.length)[0];
 }
 
 test('first launch', async ({ device, page }) => {
@@ -99,7 +93,7 @@ test('choice task', async ({ page }) => {
 });
 
 test('longest listing at code size 22', async ({ page }) => {
-  const { templateId, topic, lang, difficulty } = findLongestTask();
+  const { templateId, topic, lang, difficulty } = findLargestTask(task => task.code.length);
   await selectLanguages(page, [lang]);
   await openTab(page, 'Settings');
   const slider = page.getByRole('slider', { name: 'Code size' });

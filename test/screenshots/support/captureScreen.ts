@@ -1,6 +1,7 @@
 import { expect, type Page, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
+import { emulateFontScale } from './emulateFontScale';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
 import { saveOverviewImage } from './saveOverviewImage';
 
@@ -65,6 +66,12 @@ async function captureViewports(page: Page, pathPrefix: string) {
   return images;
 }
 
+async function captureLargeText(page: Page, filePath: string) {
+  const restoreFontScale = await emulateFontScale(page, 2);
+  await saveScreenshot(page, PHONE_VIEWPORT, filePath);
+  await restoreFontScale();
+}
+
 /**
  * Saves the current state as screenshots/<name>/<scheme>-<width>.png, and all of them side by side
  * as screenshots/<name>.png. An accessibility violation fails the test without stopping it.
@@ -80,6 +87,7 @@ export async function captureScreen(page: Page, name: string) {
     expect.soft(violations, `accessibility of "${name}" (${colorScheme})`).toEqual([]);
   }
   await page.emulateMedia({ colorScheme: 'light' });
+  await captureLargeText(page, path.join(OUTPUT_DIRECTORY, name, 'large-text.png'));
   await page.setViewportSize(initialViewport);
   await saveOverviewImage(imageRows, path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }
