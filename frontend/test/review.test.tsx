@@ -52,6 +52,22 @@ describe('a stored answer', () => {
     expect(screen.queryByText(/is what you get if/)).toBeNull();
   });
 
+  it('ends in the main program when its last statement calls a procedure', async () => {
+    const task = generateTask({
+      templateId: 'functions/swap-inside-procedures',
+      lang: 'py',
+      seed: 1,
+    });
+    await openAnswer({ task });
+    const stepCount = traceTask(task).runs[0].steps.length;
+    fireEvent(await screen.findByLabelText('Current step'), 'valueChange', stepCount);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Step' }));
+
+    expect(screen.getByText(/^Line \d+ .+ has finished$/)).toBeVisible();
+    expect(screen.getByLabelText(`Array a: ${task.expected.replaceAll(' ', ', ')}`)).toBeVisible();
+  });
+
   it('shows the task and the answers without a trace after its template has changed', async () => {
     await openAnswer({ task: { ...loopTask, code: 'print(1)' }, given: '-999' });
 

@@ -49,9 +49,10 @@ export async function openPlayer(
     await getButton(page, 'Skip').click();
   }
   await getButton(page, 'Step through').click();
-  const { runs } = traceTask(task);
-  await expect(page.getByText(`Step 1 of ${runs[0].steps.length}`)).toBeVisible();
-  return { task, runs, steps: runs[0].steps };
+  const [run] = traceTask(task).runs;
+  const steps = run.steps.concat(run.exitStep ?? []);
+  await expect(page.getByText(`Step 1 of ${steps.length}`)).toBeVisible();
+  return { task, steps };
 }
 
 export async function pressStep(page: Page, pressCount = 1) {

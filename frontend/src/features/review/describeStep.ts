@@ -10,17 +10,18 @@ interface StepPhrase {
 }
 
 const PREFIXES: Partial<Record<TraceStepKind, string>> = { input: 'reads ', call: 'calls ' };
+const SUFFIXES: Partial<Record<TraceStepKind, string>> = {
+  'loop-end': ' has no more values',
+  'call-end': ' has finished',
+};
 
 export function getStepPhrase({ kind, result, isConditionTrue }: TraceStep): StepPhrase {
   const prefix = PREFIXES[kind] ?? '';
   if (kind === 'condition') {
     return { prefix, connector: ' is ', result: String(isConditionTrue) };
   }
-  if (kind === 'loop-end') {
-    return { prefix, connector: ' has no more values', result: '' };
-  }
   if (result === null) {
-    return { prefix, connector: '', result: '' };
+    return { prefix, connector: SUFFIXES[kind] ?? '', result: '' };
   }
   return { prefix, connector: kind === 'output' ? ' prints ' : ' = ', result };
 }

@@ -152,6 +152,30 @@ describe('buildTrace', () => {
     ]);
   });
 
+  it("gives the main program's variables as the exit step after a final procedure call", () => {
+    const items = [
+      defineFunction('f', ['b'], [assignValue('b[0]', '=', 9), printValues('b[0]')]),
+      declareArray('a', [1]),
+      callProcedure('f(a)'),
+    ];
+    expect(buildTrace(createTestInstance(items, 'pas')).runs[0].exitStep).toMatchObject({
+      kind: 'call-end',
+      expression: 'f(a)',
+      variables: [{ name: 'a', cells: [{ value: '1' }] }],
+      callStack: [],
+      output: '9\n',
+    });
+  });
+
+  it('has no exit step when the main program executes the last step', () => {
+    expect(buildTrace(createTestInstance(FACTORIAL, 'py')).runs[0].exitStep).toBeNull();
+  });
+
+  it('shortens a long array initialiser', () => {
+    const steps = traceSteps([declareArray('a', [1, 2, 3, 4, 5, 6, 7]), printValues('a[0]')]);
+    expect(steps[0].expression).toBe('a = [1, 2, …]');
+  });
+
   it('accumulates the output', () => {
     expect(traceSteps([printInline(1), printValues(2)]).map(step => step.output)).toEqual([
       '1 ',

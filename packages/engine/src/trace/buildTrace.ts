@@ -72,11 +72,29 @@ function updateCallStack(
   );
 }
 
+/** A call by the main program, which has not executed a step since. */
+interface OutermostCall {
+  step: Step;
+  traceStep: TraceStep;
+  machine: Machine;
+}
+
+/** Must be called after the run, when `machine` is back in the main program's frame. */
+function describeExit(
+  { step, traceStep, machine }: OutermostCall,
+  snapshots: VariableSnapshots
+): TraceStep {
+  const kind = 'call-end';
+  const variables = snapshots.captureVariables({ kind, statement: step.statement }, machine);
+  return { ...traceStep, kind, variables, callStack: [], output: machine.output };
+}
+
 function traceRun(instance: TaskInstance, input: number[]): TraceRun {
   const { listing, program } = instance;
   const snapshots = new VariableSnapshots(listing.syntax);
   const steps: TraceStep[] = [];
   let callStack: TraceFrame[] = [];
+  let outermostCall: OutermostCall | undefined;
   observeRun(instance, input, (step, machine) => {
     const { kind, expression, result, isConditionTrue } = summarizeStep(
       step,
@@ -84,7 +102,7 @@ function traceRun(instance: TaskInstance, input: number[]): TraceRun {
       listing.syntax
     );
     callStack = updateCallStack(callStack, step, machine.frame, listing.syntax);
-    steps.push({
+    const traceStep: TraceStep = {
       kind,
       lines: getStatementLines(listing, step.statement),
       expression,
@@ -93,10 +111,17 @@ function traceRun(instance: TaskInstance, input: number[]): TraceRun {
       variables: snapshots.captureVariables(step, machine),
       callStack,
       output: machine.output,
-    });
+    };
+    steps.push(traceStep);
+    if (callStack.length === 0) {
+      outermostCall = undefined;
+    } else if (kind === 'call' && callStack.length === 1) {
+      outermostCall = { step, traceStep, machine };
+    }
   });
+  const exitStep = outermostCall ? describeExit(outermostCall, snapshots) : null;
   const assignments = listInputNames(program).map((name, index) => `${name} = ${input[index]}`);
-  return { label: assignments.join(', ') || null, steps };
+  return { label: assignments.join(', ') || null, steps, exitStep };
 }
 
 export function buildTrace(instance: TaskInstance): Trace {

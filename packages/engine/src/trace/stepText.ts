@@ -8,6 +8,8 @@ import type { Expression, StatementOf, ValueType } from '../program/tree';
 import { getExpressionType } from '../program/valueTypes';
 import type { TraceStep } from './trace';
 
+const MAX_QUOTED_CELL_COUNT = 6;
+
 /** A print context with the values that the step's expressions had. */
 export interface StepContext extends PrintContext {
   values: ReadonlyMap<Expression, Value>;
@@ -83,6 +85,18 @@ function describeStoredResult(name: string, { result = '' }: Step, context: Step
   return describeAssignment(name, { expression, result: null }, context);
 }
 
+/** Cuts a long initialiser after its second value, since the step's variables show every cell. */
+function describeArrayDeclaration(name: string, step: Step, context: StepContext): StepText {
+  const { result } = step;
+  if (typeof result !== 'object' || result.cells.length <= MAX_QUOTED_CELL_COUNT) {
+    return describeStoredResult(name, step, context);
+  }
+  const [open, close] = context.syntax.arrayBrackets;
+  const firstRow = `${open}${result.cells[0] ?? 0}, ${result.cells[1] ?? 0}, …${close}`;
+  const expression = result.shape.length > 1 ? `${open}${firstRow}, …${close}` : firstRow;
+  return describeAssignment(name, { expression, result: null }, context);
+}
+
 export function describeStep(step: Step, context: StepContext): StepText {
   const statement = step.call
     ? ({ kind: 'procedure-call', call: step.call } as const)
@@ -103,6 +117,7 @@ export function describeStep(step: Step, context: StepContext): StepText {
         context
       );
     case 'array-declaration':
+      return describeArrayDeclaration(statement.name, step, context);
     case 'input':
       return describeStoredResult(statement.name, step, context);
     case 'branch':

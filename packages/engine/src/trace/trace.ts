@@ -8,6 +8,11 @@ export interface TraceRun {
   /** The run's input, such as "s = 3, t = 7"; null for a program that reads none. */
   label: string | null;
   steps: TraceStep[];
+  /**
+   * The main program's final state, as a `call-end` step, when the last of `steps` runs inside a
+   * procedure. It executes nothing, so it does not count among `steps`.
+   */
+  exitStep: TraceStep | null;
 }
 
 /** 1-based, inclusive line numbers of the listing. */
@@ -25,6 +30,7 @@ export interface LineRange {
  * | `loop-next`  | `i = 4`          | null    |
  * | `loop-end`   | `range(2, 6)`    | null    |
  * | `call`       | `f(3, 4)`        | null    |
+ * | `call-end`   | `f(3, 4)`        | null    |
  * | `return`     | `return 3 * 2`   | `6`     |
  * | `output`     | `print(18 + 1)`  | `19`    |
  * | `jump`       | `break`          | null    |
@@ -39,6 +45,7 @@ export type TraceStepKind =
   | 'loop-next'
   | 'loop-end'
   | 'call'
+  | 'call-end'
   | 'return'
   | 'output'
   | 'jump';

@@ -1,5 +1,5 @@
 import type { Trace, TraceRun, TraceStep } from '@dry-run/engine';
-import { useCallback, useEffect, useReducer, useState } from 'react';
+import { useCallback, useEffect, useMemo, useReducer, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { TracePosition } from '../tracePosition';
@@ -20,11 +20,16 @@ export interface Playback extends TracePosition {
   pausePlayback: () => void;
 }
 
+function appendExitStep(run: TraceRun): TraceRun {
+  return run.exitStep ? { ...run, steps: [...run.steps, run.exitStep], exitStep: null } : run;
+}
+
 export function usePlayback(trace: Trace): Playback {
   const [state, setState] = useState({ runIndex: 0, stepIndex: 0, isPlaying: false });
   const [actionCount, countAction] = useReducer((count: number) => count + 1, 0);
   const { runIndex, stepIndex, isPlaying } = state;
-  const run = trace.runs[runIndex];
+  const runs = useMemo(() => trace.runs.map(appendExitStep), [trace]);
+  const run = runs[runIndex];
   const step = run?.steps[stepIndex];
   if (run === undefined || step === undefined) {
     throw new RangeError(`trace has no step at runIndex ${runIndex}, stepIndex ${stepIndex}`);
@@ -67,6 +72,6 @@ export function usePlayback(trace: Trace): Playback {
     });
   }
 
-  const hasNextRun = runIndex < trace.runs.length - 1;
+  const hasNextRun = runIndex < runs.length - 1;
   return { ...state, run, step, hasNextRun, actionCount, seekTo, togglePlayback, pausePlayback };
 }
