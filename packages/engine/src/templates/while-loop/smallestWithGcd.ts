@@ -24,7 +24,7 @@ export const smallestWithGcd = defineTemplate({
   },
   buildProgram: ({ divisor, multiplier, term }) => [
     readInput('x'),
-    declareVariable('a', `x + ${term}`),
+    declareVariable('a', `${term} + x // 2`),
     declareVariable('b', divisor * multiplier),
     createWhileLoop('a != b', [
       createBranch('a > b', [assignValue('a', '-=', 'b')], [assignValue('b', '-=', 'a')]),
@@ -34,7 +34,7 @@ export const smallestWithGcd = defineTemplate({
   question: ({ divisor, min }) => ({
     kind: 'smallest-input',
     min,
-    max: min + 30,
+    max: min + 45,
     output: String(divisor),
   }),
   acceptDraw: ({ min }, result) => Number(result.answer) > min + 1,
