@@ -145,13 +145,14 @@ test('expired session during a test', async ({ backend, page }) => {
   await captureScreen(page, 'participation-graded-at-closing');
 });
 
+test('test that is not on this phone', async ({ device, page }) => {
+  await device.launchApp('/participations/unknown');
+  await captureScreen(page, 'participation-not-joined');
+});
+
 test('timeout', async ({ backend, device, page }) => {
   const published = await backend.publishTest({ timeLimitMin: 5 });
   const path = `/participations/${published.test.id}`;
-  await device.launchApp(path);
-  await captureScreen(page, 'participation-not-joined');
-
-  await device.launchApp();
   await joinTest(page, backend, published.test);
   await enterAnswers(
     page,

@@ -45,7 +45,7 @@ export async function startTest(settings: Partial<TestCreation> = {}) {
   return joinTest(await createClassroom(settings));
 }
 
-export async function openTask(taskIndex: number) {
+async function openTask(taskIndex: number) {
   await pressButton('All tasks');
   await pressButton(new RegExp(`^Task ${taskIndex + 1},`));
 }

@@ -52,11 +52,6 @@ export function findParticipation(key: ParticipationKey): StoredParticipation | 
   return store.getState().participations[getStorageKey(key)];
 }
 
-/** Returns the participations of every account on this phone. */
-export function listAllParticipations(): StoredParticipation[] {
-  return Object.values(store.getState().participations);
-}
-
 /**
  * Publishes `participation` synchronously, then writes it; async-storage applies writes in order.
  * A failed write is reported through `useHasWriteFailed`, so a full phone still delivers its test.
@@ -93,7 +88,7 @@ export function patchParticipation(
 }
 
 export async function deleteParticipations(ownerId: string): Promise<void> {
-  const participations = listAllParticipations();
+  const participations = Object.values(store.getState().participations);
   replaceParticipations(participations.filter(item => item.ownerId !== ownerId));
   await Promise.all(
     participations

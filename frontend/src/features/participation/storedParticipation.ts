@@ -23,7 +23,7 @@ export const storedParticipationSchema = z.object({
   timeLimitMin: z.int(),
   startedAt: z.string(),
   status: z.enum(['running', 'queued', 'delivered', 'rejected']),
-  /** Emptied, with `answers`, once History holds all that they say. */
+  /** Emptied, with `answers`, on reveal, unless some answers did not count. */
   tasks: z.array(studentTaskSchema),
   taskIndex: z.int(),
   answers: z.record(z.string(), z.string()),
@@ -56,7 +56,7 @@ export function isUnsent({ status }: StoredParticipation): boolean {
   return status === 'running' || status === 'queued';
 }
 
-/** Returns true from the start until the server has nothing more to say about the test. */
+/** Returns true until the answers are revealed or the test is deleted. */
 export function needsSync({ revealState }: StoredParticipation): boolean {
   return revealState === 'unknown' || revealState === 'hidden';
 }

@@ -18,6 +18,13 @@ import { DeliveryBadge } from './DeliveryBadge';
 import { GivenAnswerSection } from './GivenAnswerSection';
 import { RejectionNotice, RevealNotice } from './OutcomeNotices';
 
+function getHeadline({ status, submission }: StoredParticipation): string | undefined {
+  if (status === 'rejected') {
+    return 'What counted';
+  }
+  return submission?.endedBy === 'timeout' ? 'Time ran out' : undefined;
+}
+
 /** The result of a submission that was delivered or rejected. */
 export function SubmissionOutcome({
   participation,
@@ -45,7 +52,7 @@ export function SubmissionOutcome({
             correctCount={submission.score}
             taskCount={submission.total}
             durationSec={submission.durationSec}
-            headline={submission.endedBy === 'timeout' ? 'Time ran out' : undefined}
+            headline={getHeadline(participation)}
           >
             <DeliveryBadge participation={participation} />
           </ScoreCard>
