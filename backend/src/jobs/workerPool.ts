@@ -5,8 +5,8 @@ import type * as engineJobs from './engineJobs';
 export type EngineJobs = typeof engineJobs;
 
 const THREAD_COUNT = 2;
-/** Below V8's default, which would make each thread several times larger than its live data. */
-const YOUNG_GENERATION_SIZE_MB = 8;
+/** Below V8's defaults, which would make each thread several times larger than its live data. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 };
 
 /** Runs the jobs on worker threads. `moduleUrl` locates the bundle of engineJobs.ts. */
 export function startWorkerPool(moduleUrl: URL): EngineJobs {
@@ -14,7 +14,7 @@ export function startWorkerPool(moduleUrl: URL): EngineJobs {
     filename: moduleUrl.href,
     minThreads: THREAD_COUNT,
     maxThreads: THREAD_COUNT,
-    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
+    resourceLimits: HEAP_LIMITS,
   });
   return {
     generateStudentTasks: job => pool.run(job, { name: 'generateStudentTasks' }),
