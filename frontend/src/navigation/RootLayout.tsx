@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
@@ -19,13 +19,16 @@ export function RootLayout(): ReactElement {
   if (!isReady) {
     return <Screen />;
   }
+  // The native stack shows the theme's background around the screens during a transition.
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
   return (
-    <>
+    <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <BackgroundSync />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      />
-    </>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
   );
 }
