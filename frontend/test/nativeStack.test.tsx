@@ -22,3 +22,9 @@ it('gives the stack container the dark background in dark mode', async () => {
 
   expect(getStackProp('nativeContainerStyle')).toEqual({ backgroundColor: DARK_COLORS.background });
 });
+
+it('limits the back swipe to the edge of the screen', async () => {
+  await renderApp({ initialUrl: '/terms' });
+
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+});

@@ -28,7 +28,13 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <BackgroundSync />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 the default is true, which competes with dragging a listing or a slider.
+          fullScreenGestureEnabled: false,
+        }}
+      />
     </ThemeProvider>
   );
 }
