@@ -1,11 +1,15 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Screen, useThemeColors } from '../components/ui';
 import { ParticipationSync } from '../features/participation/components/ParticipationSync';
 import { useRatingSync } from '../features/rating/hooks/useRatingSync';
 import { useStartup } from './useStartup';
+
+/** In a lower window, a task's header and keypad leave no room for its listing. */
+const MIN_LANDSCAPE_HEIGHT = 500;
 
 /** Runs the work that continues on every screen, without rendering the navigator again. */
 function BackgroundSync(): ReactElement {
@@ -15,6 +19,8 @@ function BackgroundSync(): ReactElement {
 
 export function RootLayout(): ReactElement {
   const colors = useThemeColors();
+  const { width, height } = useWindowDimensions();
+  const canRotate = Math.min(width, height) >= MIN_LANDSCAPE_HEIGHT;
   const isReady = useStartup();
   if (!isReady) {
     return <Screen />;
@@ -31,6 +37,7 @@ export function RootLayout(): ReactElement {
       <Stack
         screenOptions={{
           headerShown: false,
+          orientation: canRotate ? 'default' : 'portrait_up',
           // From iOS 26 the default is true, which competes with dragging a listing or a slider.
           fullScreenGestureEnabled: false,
         }}

@@ -1,5 +1,6 @@
 import type { Test } from '@dry-run/domain';
 import { useKeepAwake } from 'expo-keep-awake';
+import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -44,6 +45,7 @@ export function ProjectorScreen({ test }: { test: Test }): ReactElement {
     : Math.min(codeWidth - 2 * SPACING.sm, 0.45 * height);
   return (
     <GradientCard style={styles.screen}>
+      <Stack.Screen options={{ orientation: 'default' }} />
       <StatusBar style="light" />
       <SafeAreaView style={styles.safeArea}>
         <IconButton
