@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '../../../constants/colors';
@@ -35,12 +36,18 @@ export function BottomPanel({
 /** Holds a screen's main actions, and stays above the keyboard. */
 export function ScreenFooter({ children, ...panelProps }: BottomPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  const coveredInset = Math.max(insets.bottom - SPACING.sm, 0);
+  // KeyboardStickyView would add the inset for the zero-height keyboard of the answer field on iOS.
+  const keyboardStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(keyboardOffset.get() + coveredInset, 0) }],
+  }));
   return (
-    <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - SPACING.sm, 0) }}>
+    <Animated.View style={keyboardStyle}>
       <BottomPanel {...panelProps}>
         <View style={styles.content}>{children}</View>
       </BottomPanel>
-    </KeyboardStickyView>
+    </Animated.View>
   );
 }
 

@@ -1,0 +1,28 @@
+import { render, screen } from '@testing-library/react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { ScreenFooter } from '../src/components/ui/ScreenFooter';
+
+function renderFooter(keyboardHeight: number) {
+  jest
+    .mocked(useReanimatedKeyboardAnimation)
+    .mockReturnValue({ height: { get: () => -keyboardHeight } });
+  render(
+    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      <ScreenFooter />
+    </SafeAreaInsetsContext>
+  );
+}
+
+it('rises with the keyboard, which covers all but 8 points of the bottom inset', () => {
+  renderFooter(300);
+
+  expect(screen.root).toHaveStyle({ transform: [{ translateY: -274 }] });
+});
+
+it('does not move for a keyboard of zero height', () => {
+  renderFooter(0);
+
+  expect(screen.root).toHaveStyle({ transform: [{ translateY: 0 }] });
+});
