@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS } from '../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../constants/typography';
@@ -56,17 +56,22 @@ interface StepperProps {
 
 export function Stepper({ unit, value, min, max, onChange }: StepperProps): ReactElement {
   const colors = useThemeColors();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${nextValue} ${unit}`);
+  }
+
   return (
     <Row style={[styles.stepper, { backgroundColor: colors.fill }]}>
       <StepButton
         icon="minus"
         label={`Fewer ${unit}`}
         isDisabled={value <= min}
-        onStep={() => onChange(value - 1)}
+        onStep={() => changeValue(value - 1)}
       />
       <Text
         role="status"
-        aria-live="polite"
         aria-label={`${value} ${unit}`}
         variant="heading"
         maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
@@ -79,7 +84,7 @@ export function Stepper({ unit, value, min, max, onChange }: StepperProps): Reac
         icon="plus"
         label={`More ${unit}`}
         isDisabled={value >= max}
-        onStep={() => onChange(value + 1)}
+        onStep={() => changeValue(value + 1)}
       />
     </Row>
   );
