@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
+import { TEXT_VARIANTS } from '../../../../constants/typography';
 import { Card, Column, Fact, ProgressRing, Text } from '../../../components/ui';
 import { formatDuration } from '../../../formatting/formatDuration';
 import { StagedEntrance } from './StagedEntrance';
@@ -40,7 +41,7 @@ export function ScoreCard({
           <ProgressRing percent={percent} size={104}>
             <Text variant="display" allowFontScaling={false}>
               {correctCount}
-              <Text color="secondaryText" allowFontScaling={false}>
+              <Text color="secondaryText" allowFontScaling={false} style={styles.taskCount}>
                 /{taskCount}
               </Text>
             </Text>
@@ -65,5 +66,7 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
+  // Android applies a nested Text's lineHeight to the whole line.
+  taskCount: { lineHeight: TEXT_VARIANTS.display.lineHeight },
   details: { flex: 1, alignItems: 'flex-start' },
 });
