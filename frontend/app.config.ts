@@ -46,7 +46,7 @@ const config: ExpoConfig = {
     installUrl: parseHttpsUrl('EXPO_PUBLIC_INSTALL_URL', process.env.EXPO_PUBLIC_INSTALL_URL),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [
