@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import { useThemeColors } from './useThemeColors';
@@ -14,10 +14,40 @@ interface SliderProps {
   onChange: (value: number) => void;
 }
 
-/** An integer slider that takes the free width of its row. */
-export function Slider({ label, value, min, max, onChange }: SliderProps): ReactElement {
-  const colors = useThemeColors();
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** On iOS, the slider's host view hides its value and adjustment gestures from VoiceOver. */
+function VoiceOverAdjustable({
+  value,
+  min,
+  max,
+  onChange,
+  children,
+}: PropsWithChildren<SliderProps>): ReactElement {
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const isIncrement = nativeEvent.actionName === 'increment';
+    onChange(isIncrement ? Math.min(value + 1, max) : Math.max(value - 1, min));
+  }
+
   return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-valuetext={String(value)}
+      accessibilityActions={ADJUSTMENT_ACTIONS}
+      onAccessibilityAction={adjustValue}
+      style={styles.slider}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** An integer slider that takes the free width of its row. */
+export function Slider(props: SliderProps): ReactElement {
+  const { label, value, min, max, onChange } = props;
+  const colors = useThemeColors();
+  const slider = (
     <NativeSlider
       accessibilityLabel={label}
       aria-valuemin={min}
@@ -34,6 +64,11 @@ export function Slider({ label, value, min, max, onChange }: SliderProps): React
       thumbTintColor={colors.primary}
       style={styles.slider}
     />
+  );
+  return Platform.OS === 'ios' ? (
+    <VoiceOverAdjustable {...props}>{slider}</VoiceOverAdjustable>
+  ) : (
+    slider
   );
 }
 
