@@ -29,8 +29,13 @@ async function runExpo(backendPort: string | undefined): Promise<void> {
   const expoProcess = spawn(process.execPath, expoArguments, {
     cwd: import.meta.dirname,
     stdio: 'inherit',
-    // Without EXPO_OFFLINE, Expo contacts its own servers and fails when there is no internet.
-    env: { EXPO_OFFLINE: '1', ...process.env, EXPO_PUBLIC_BACKEND_PORT: backendPort },
+    // Validating dependencies needs Expo's servers, so it fails when there is no internet.
+    env: {
+      EXPO_NO_DEPENDENCY_VALIDATION: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...process.env,
+      EXPO_PUBLIC_BACKEND_PORT: backendPort,
+    },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
     process.on(signal, () => expoProcess.kill(signal));
