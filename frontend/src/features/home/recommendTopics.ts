@@ -1,5 +1,11 @@
 import type { TopicRating } from '@dry-run/domain';
-import { TOPIC_IDS, type Difficulty, type TopicId } from '@dry-run/engine';
+import {
+  findUnavailableTopics,
+  TOPIC_IDS,
+  type Difficulty,
+  type Lang,
+  type TopicId,
+} from '@dry-run/engine';
 
 import { getTopicScore } from '../rating/topicScore';
 
@@ -20,12 +26,22 @@ function chooseDifficulty(score: number | null): Difficulty {
   return score < STRONG_SCORE ? 2 : 3;
 }
 
-/** Returns the weakest topics, then unrated ones. One is always unrated while any topic is. */
-export function recommendTopics(ratings: readonly TopicRating[]): Recommendation[] {
+function hasTemplates({ topic, difficulty }: Recommendation, langs: readonly Lang[]): boolean {
+  return findUnavailableTopics({ topics: [topic], langs, difficulty }).length === 0;
+}
+
+/**
+ * Returns the weakest topics that have templates in `langs`, then unrated ones. One is always
+ * unrated while any of them is.
+ */
+export function recommendTopics(
+  ratings: readonly TopicRating[],
+  langs: readonly Lang[]
+): Recommendation[] {
   const topics = TOPIC_IDS.map(topic => {
     const score = getTopicScore(ratings, topic);
     return { topic, score, difficulty: chooseDifficulty(score) };
-  });
+  }).filter(recommendation => hasTemplates(recommendation, langs));
   const unratedTopics = topics.filter(({ score }) => score === null);
   const ratedTopics = topics
     .filter(({ score }) => score !== null)

@@ -21,6 +21,7 @@ interface WorkOnNextProps {
 }
 
 export function WorkOnNext({ ratings, mistakenTemplateIds }: WorkOnNextProps): ReactElement {
+  const langs = usePreference('langs');
   const { count } = usePreference('practiceOptions');
   const { startTopicPractice, startRetryPractice, isPending, isError } = useStartPractice();
   const retryCount = Math.min(mistakenTemplateIds.length, MAX_TASK_COUNT);
@@ -32,7 +33,7 @@ export function WorkOnNext({ ratings, mistakenTemplateIds }: WorkOnNextProps): R
       />
       {isError && <StorageErrorNotice title="Could not start practice" />}
       <ListGroup>
-        {recommendTopics(ratings).map(({ topic, score, difficulty }) => (
+        {recommendTopics(ratings, langs).map(({ topic, score, difficulty }) => (
           <TopicScoreRow
             key={topic}
             accessibilityHint={`Starts ${count} tasks at difficulty ${difficulty}`}
