@@ -47,6 +47,18 @@ describe.each(await startContractTargets())('results on the $name', target => {
     }
   );
 
+  it('lists a student whose saved answers are all blank as not submitted', async () => {
+    const { student, closeTest, getResults } = await startParticipation();
+    await student.saveAnswers([{ taskId: 'task-1', given: '' }]);
+
+    await closeTest();
+
+    expect(await getResults()).toMatchObject({
+      submissions: [],
+      participants: [{ status: 'not-submitted' }],
+    });
+  });
+
   it('includes grades from closing in the list of tests', async () => {
     const { teacher, student, correctAnswers } = await startParticipation({ timeLimitMin: 5 });
     await student.saveAnswers(correctAnswers.slice(0, 4));

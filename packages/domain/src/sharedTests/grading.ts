@@ -2,6 +2,7 @@ import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/en
 
 import type { GradedAnswer, Submission } from '../schemas/submission';
 import { countSecondsBetween, getEarlierTime } from '../time';
+import { isAnswered } from './answers';
 import type { AnswersByTaskId, ParticipationRecord, TestRecord, WithTasks } from './records';
 import { calculateDeadline, isTestClosed } from './timing';
 
@@ -48,7 +49,7 @@ export function gradeAtClosing(
   now: Date
 ): Submission | null {
   const { savedAnswers, startedAt, submission } = participation;
-  const isPending = submission === null && Object.keys(savedAnswers).length > 0;
+  const isPending = submission === null && Object.values(savedAnswers).some(isAnswered);
   if (!isPending || test.closesAt === null || !isTestClosed(test, now)) {
     return null;
   }
