@@ -29,6 +29,11 @@ const REQUEST_REFUSED: ErrorDescription = {
   title: 'The server could not accept this',
   message: 'Update Dry Run, then try again.',
 };
+const EMAIL_REJECTED: ErrorDescription = {
+  icon: 'mail',
+  title: 'This address does not take email',
+  message: 'Check its spelling, or use another address.',
+};
 const STORAGE_FAILED: ErrorDescription = {
   icon: 'alert-circle',
   title: 'Something went wrong on this phone',
@@ -128,6 +133,9 @@ export function describeErrorCode(code: ApiErrorCode): ErrorDescription {
 export function describeError(error: unknown): ErrorDescription {
   if (!(error instanceof ApiError)) {
     return STORAGE_FAILED;
+  }
+  if (error.code === 'INVALID_INPUT' && error.details.field === 'email') {
+    return EMAIL_REJECTED;
   }
   const description = describeErrorCode(error.code);
   const { retryAfterSec } = error.details;
