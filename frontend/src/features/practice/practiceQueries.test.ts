@@ -64,6 +64,18 @@ it('abandons the unfinished practice, without its unseen tasks, when another sta
   });
 });
 
+it('rejects an answer to an abandoned practice', async () => {
+  const attempt = { id: await storePractice(database, { outcomes: [true] }), ownerId: 'local' };
+  const [answer] = await listAnsweredTasks(database, attempt.id);
+  await storePractice(database);
+
+  const write = database.runTransaction(transaction =>
+    recordPracticeAnswer(transaction, attempt, { ...answer, taskIndex: 1 })
+  );
+
+  await expect(write).rejects.toThrow('is not in progress');
+});
+
 it('deletes an abandoned practice that has no answers', async () => {
   const attemptId = await storePractice(database, { outcomes: [] });
 

@@ -59,8 +59,8 @@ export async function recordPracticeAnswer(
   answer: AnsweredTask
 ): Promise<void> {
   const attempt = await findAttempt(transaction, ownerId, id);
-  if (attempt === null) {
-    throw new Error(`attempt "${id}" does not exist for ownerId "${ownerId}"`);
+  if (attempt?.state !== 'in_progress') {
+    throw new Error(`attempt "${id}" is not in progress for ownerId "${ownerId}"`);
   }
   const isFirstAnswer = await insertAnswer(transaction, attempt, answer);
   if (!isFirstAnswer) {
