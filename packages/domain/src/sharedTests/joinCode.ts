@@ -6,6 +6,8 @@ export const JOIN_CODE_LENGTH = 6;
 const ALPHABET = 'BCDFGHJKMNPQRSTVWXZ2346789';
 const JOIN_CODE = new RegExp(`^[${ALPHABET}]{${JOIN_CODE_LENGTH}}$`);
 const JOIN_LINK = /dryrun:\/{2,3}join\/?\?(?:\S*&)?code=([\w-]*)/i;
+/** Precedes the code in an invitation, and is often copied with it. */
+const CODE_LABEL = /^\s*code:/i;
 const SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
 
 const LATIN_BY_CYRILLIC: Record<string, string> = {
@@ -30,7 +32,7 @@ export function createJoinLink(joinCode: string): string {
 
 /** Normalizes a complete or partial code, or text that holds a join link, without validating it. */
 export function normalizeJoinCode(input: string): string {
-  const text = JOIN_LINK.exec(input)?.[1] ?? input;
+  const text = JOIN_LINK.exec(input)?.[1] ?? input.replace(CODE_LABEL, '');
   const characters = [...text.normalize('NFKC').replace(SEPARATORS, '').toUpperCase()];
   return characters.map(character => LATIN_BY_CYRILLIC[character] ?? character).join('');
 }
