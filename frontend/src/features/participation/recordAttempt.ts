@@ -1,5 +1,7 @@
 import {
   createTestAnswerId,
+  MAX_TIME_LIMIT_MIN,
+  MINUTE_MS,
   SECOND_MS,
   type StudentSubmission,
   type VisibleTasks,
@@ -14,6 +16,9 @@ import { findAttempt, saveAttempt } from '../attempts/attemptQueries';
 import { insertTasks } from '../attempts/taskQueries';
 import { recomputeRatings } from '../rating/ratingQueries';
 import type { StoredParticipation } from './storedParticipation';
+
+/** An untimed test's duration includes every break, so it can be days. */
+const MAX_TIME_SPENT_MS = MAX_TIME_LIMIT_MIN * MINUTE_MS;
 
 function createAttempt(participation: StoredParticipation, { tasks }: VisibleTasks): Attempt {
   const { attemptId, ownerId, testId, title, startedAt, submission } = participation;
@@ -44,6 +49,7 @@ function createAnswer(
   const given = gradedAnswer?.given.trim() ?? '';
   const correct = gradedAnswer?.correct ?? false;
   const diagnosis = correct || given === '' ? null : diagnoseAnswer(task, given);
+  const timeSpentMs = Math.min(submission.durationSec * SECOND_MS, MAX_TIME_SPENT_MS);
   return {
     id: createTestAnswerId(submission.testId, task.id),
     task,
@@ -51,7 +57,7 @@ function createAnswer(
     given,
     correct,
     misconceptionId: diagnosis?.misconceptionId ?? null,
-    ms: Math.round((submission.durationSec * SECOND_MS) / submission.total),
+    ms: Math.round(timeSpentMs / submission.total),
     recordedAt: submission.submittedAt,
   };
 }
