@@ -1,13 +1,7 @@
 import type { Test } from '@dry-run/domain';
-import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 
 import { formatCount } from '../../formatting/formatCount';
-
-/** Returns "Fri 15 Jan, 18:00" in the phone's time zone, with the year unless it is this one. */
-export function formatDateTime(timestamp: string): string {
-  return format(timestamp, isThisYear(timestamp) ? 'EEE d MMM, HH:mm' : 'EEE d MMM yyyy, HH:mm');
-}
+import { formatDateTime } from '../../formatting/formatDateTime';
 
 export function formatTimeLimit(timeLimitMin: number): string {
   return timeLimitMin === 0 ? 'No limit' : `${timeLimitMin} min`;

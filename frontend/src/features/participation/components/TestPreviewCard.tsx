@@ -1,11 +1,11 @@
 import type { TestPreview } from '@dry-run/domain';
-import { TOPIC_IDS, TOPIC_NAMES } from '@dry-run/engine';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
 import { Badge, Column, GradientCard, Row, Text, type IconName } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
+import { formatDateTime } from '../../../formatting/formatDateTime';
 import { formatLanguages } from '../../../formatting/formatLanguages';
+import { formatTopics } from '../../../formatting/formatTopics';
 
 function FactBadge({ icon, label }: { icon: IconName; label: string }): ReactElement {
   return <Badge tone="onBrand" leadingIcon={icon} label={label} isLarge />;
@@ -20,9 +20,7 @@ export function TestPreviewCard({ test }: { test: TestPreview }): ReactElement {
           {title}
         </Text>
         <Text variant="small" color="onBrand">
-          {topics.length === TOPIC_IDS.length
-            ? 'All topics'
-            : topics.map(topic => TOPIC_NAMES[topic]).join(', ')}
+          {formatTopics(topics)}
         </Text>
       </Column>
       <Row gap="sm" canWrap>
@@ -33,7 +31,7 @@ export function TestPreviewCard({ test }: { test: TestPreview }): ReactElement {
         />
         <FactBadge icon="code" label={formatLanguages(langs)} />
         {openUntil !== null && (
-          <FactBadge icon="calendar" label={`Ends ${format(openUntil, 'd MMM, HH:mm')}`} />
+          <FactBadge icon="calendar" label={`Ends ${formatDateTime(openUntil)}`} />
         )}
       </Row>
     </GradientCard>

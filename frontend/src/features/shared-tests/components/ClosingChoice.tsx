@@ -7,9 +7,9 @@ import { Keyboard } from 'react-native';
 
 import { RadioRow } from '../../../components/RadioRow';
 import { Column, IconTile, ListGroup, ListRow, SectionHeader } from '../../../components/ui';
+import { formatDateTime } from '../../../formatting/formatDateTime';
 import type { DateTimePickerProps } from '../../../services/dateTimePicker';
 import { useServices } from '../../../services/services';
-import { formatDateTime } from '../testText';
 
 /** Leaves time to save before the earliest selectable `openUntil` passes. */
 const MIN_OPEN_DURATION_MIN = 5;

@@ -1,8 +1,8 @@
 import type { Test } from '@dry-run/domain';
-import { TOPIC_NAMES } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
 import { Card, Column, Fact, Text } from '../../../components/ui';
+import { formatTopics } from '../../../formatting/formatTopics';
 import { TestFacts } from './TestFacts';
 
 interface TestSummaryCardProps {
@@ -20,7 +20,7 @@ export function TestSummaryCard({ test, heading }: TestSummaryCardProps): ReactE
       </Text>
       <Column gap="sm">
         <TestFacts test={test} />
-        <Fact icon="book-open" label={topics.map(topic => TOPIC_NAMES[topic]).join(', ')} />
+        <Fact icon="book-open" label={formatTopics(topics)} />
         <Fact
           icon="bar-chart"
           label={difficulty === 'mixed' ? 'Mixed difficulty' : `Difficulty ${difficulty}`}

@@ -12,12 +12,12 @@ import {
   ScreenHeader,
   SectionHeader,
 } from '../../../components/ui';
+import { formatDateTime } from '../../../formatting/formatDateTime';
 import { AnswerRow } from '../../result/components/AnswerRow';
 import { ScoreCard } from '../../result/components/ScoreCard';
 import { RemoteContent } from '../components/RemoteContent';
 import { useSubmission } from '../hooks/useSubmission';
 import { listSubmissionRemarks } from '../resultText';
-import { formatDateTime } from '../testText';
 
 interface SubmissionScreenProps {
   test: Test;

@@ -1,7 +1,8 @@
-import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
+import type { TopicId } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
 import { Notice } from '../../../components/ui';
+import { formatTopics } from '../../../formatting/formatTopics';
 import { describeErrorCode } from '../../session/describeError';
 
 interface UnavailableTopicsNoticeProps {
@@ -20,12 +21,11 @@ export function UnavailableTopicsNotice({
   if (unavailableTopics.length === selectedTopics.length) {
     return <Notice {...describeErrorCode('NO_MATCHING_TEMPLATE')} />;
   }
-  const topicNames = unavailableTopics.map(topic => TOPIC_NAMES[topic]).join(', ');
   return (
     <Notice
       tone="accent"
       icon="info"
-      title={`No Pascal tasks yet for ${topicNames}`}
+      title={`No Pascal tasks yet for ${formatTopics(unavailableTopics)}`}
       message="The tasks will come from your other topics."
     />
   );
