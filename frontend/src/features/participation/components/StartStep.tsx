@@ -13,9 +13,9 @@ import {
   ListRow,
   ScreenBody,
   ScreenFooter,
-  TextField,
 } from '../../../components/ui';
 import { useServices } from '../../../services/services';
+import { DisplayNameField } from '../../preferences/components/DisplayNameField';
 import { useProfile, useSaveProfile } from '../../preferences/profileStore';
 import { useOwnerId, useSession } from '../../session/sessionStore';
 import { startTest } from '../joinTest';
@@ -74,18 +74,12 @@ export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement 
         <TestPreviewCard test={test} />
         {isSignedIn && (
           <Card>
-            <TextField
+            <DisplayNameField
               ref={ref}
-              label="Display name"
               hint="Your teacher sees this name with your result."
-              placeholder="Your name"
               value={value}
               errorMessage={fieldState.error?.message}
               onChangeText={onChange}
-              autoCapitalize="words"
-              autoComplete="name"
-              autoCorrect={false}
-              returnKeyType="done"
             />
           </Card>
         )}

@@ -8,7 +8,6 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
-  SectionHeader,
   StorageErrorNotice,
   toggleSelection,
 } from '../../../components/ui';
@@ -20,6 +19,7 @@ import {
 } from '../../preferences/preferencesStore';
 import { useRatings } from '../../rating/hooks/useRatings';
 import { getTopicScore } from '../../rating/topicScore';
+import { TopicsHeader } from '../../task/components/TopicsHeader';
 import { PracticeOptionsFooter } from '../components/PracticeOptionsFooter';
 import { TopicOption } from '../components/TopicOption';
 
@@ -28,7 +28,6 @@ export function TopicPickerScreen(): ReactElement {
   const savePreferences = useSavePreferences();
   // Local state shows a tap at once; the stored copy follows it.
   const [options, setOptions] = useState(usePreference('practiceOptions'));
-  const areAllSelected = options.topics.length === TOPIC_IDS.length;
 
   function changeOptions(changes: Partial<PracticeOptions>): void {
     const practiceOptions = { ...options, ...changes };
@@ -41,13 +40,7 @@ export function TopicPickerScreen(): ReactElement {
       <ScreenHeader title="Practice" trailing={<LanguagesButton tone="accent" />} />
       <ScreenBody>
         {savePreferences.isError && <StorageErrorNotice title="Your choices were not saved" />}
-        <SectionHeader
-          title="Topics"
-          action={{
-            label: areAllSelected ? 'Clear all' : 'Select all',
-            onPress: () => changeOptions({ topics: areAllSelected ? [] : [...TOPIC_IDS] }),
-          }}
-        />
+        <TopicsHeader topics={options.topics} onChange={topics => changeOptions({ topics })} />
         <QueryContent
           query={ratingsQuery}
           skeletonHeights={[570]}

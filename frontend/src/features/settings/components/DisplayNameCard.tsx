@@ -1,7 +1,8 @@
 import { displayNameSchema } from '@dry-run/domain';
 import { useState, type ReactElement } from 'react';
 
-import { Card, StorageErrorNotice, TextField } from '../../../components/ui';
+import { Card, StorageErrorNotice } from '../../../components/ui';
+import { DisplayNameField } from '../../preferences/components/DisplayNameField';
 import { useProfile, useSaveProfile } from '../../preferences/profileStore';
 
 /** Saves each valid edit at once, so leaving the screen loses nothing. */
@@ -31,18 +32,12 @@ export function DisplayNameCard(): ReactElement {
 
   return (
     <Card>
-      <TextField
-        label="Display name"
+      <DisplayNameField
         hint="Your teacher sees this name when you take a test."
-        placeholder="Your name"
         value={draftName ?? displayName}
         errorMessage={errorMessage}
         onChangeText={changeName}
         onBlur={finishEditing}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        returnKeyType="done"
       />
       {saveProfile.isError && <StorageErrorNotice title="Your name was not saved" />}
     </Card>

@@ -5,7 +5,6 @@ import {
   MIN_TIME_LIMIT_MIN,
   type TestSettings,
 } from '@dry-run/domain';
-import { TOPIC_IDS } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -24,6 +23,7 @@ import {
   TextField,
 } from '../../../components/ui';
 import { LanguageChecklist } from '../../languages/components/LanguageChecklist';
+import { TopicsHeader } from '../../task/components/TopicsHeader';
 import { DIFFICULTY_SEGMENTS } from '../../task/difficultySegments';
 import { DEFAULT_TIME_LIMIT_MIN } from '../initialSettings';
 import { ClosingChoice } from './ClosingChoice';
@@ -52,16 +52,9 @@ export function TitleField({ control }: FieldProps): ReactElement {
 
 export function TopicsField({ control }: FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'topics' });
-  const areAllSelected = field.value.length === TOPIC_IDS.length;
   return (
     <>
-      <SectionHeader
-        title="Topics"
-        action={{
-          label: areAllSelected ? 'Clear all' : 'Select all',
-          onPress: () => field.onChange(areAllSelected ? [] : [...TOPIC_IDS]),
-        }}
-      />
+      <TopicsHeader topics={field.value} onChange={field.onChange} />
       {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
       <TopicChecklist topics={field.value} onChange={field.onChange} />
     </>
