@@ -1,8 +1,7 @@
 import {
   difficultyFilterSchema,
   langSchema,
-  MAX_TASK_COUNT,
-  MIN_TASK_COUNT,
+  taskCountSchema,
   topicIdSchema,
 } from '@dry-run/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -22,7 +21,7 @@ const preferencesSchema = z.object({
     .object({
       topics: z.array(topicIdSchema),
       difficulty: difficultyFilterSchema,
-      count: z.int().min(MIN_TASK_COUNT).max(MAX_TASK_COUNT),
+      count: taskCountSchema,
     })
     .catch({ topics: [], difficulty: 'mixed', count: 10 }),
 });

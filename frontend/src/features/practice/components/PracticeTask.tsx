@@ -1,3 +1,4 @@
+import { isAnswered } from '@dry-run/domain';
 import type { GeneratedTask } from '@dry-run/engine';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -30,7 +31,7 @@ interface PracticeTaskProps {
 export function PracticeTask({ store, attempt, task, onNext }: PracticeTaskProps): ReactElement {
   const { taskIndex, draftAnswer, verdict, setDraftAnswer } = useStore(store);
   const { checkAnswer, isError } = useCheckAnswer(store, attempt, task);
-  const isBlank = draftAnswer.trim() === '';
+  const isBlank = !isAnswered(draftAnswer);
 
   function checkDraftAnswer(): void {
     if (!isBlank) {
