@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useServices } from '../../../services/services';
-import { invalidateHistory } from '../../rating/hooks/useHistoryMutation';
+import { invalidateHistory } from '../../rating/historyCache';
 import { useSession } from '../../session/sessionStore';
 import { getSyncQueryKey } from '../hooks/useSyncStatus';
 import { useTimerValue } from '../hooks/useTimerValue';

@@ -5,7 +5,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import { useServices } from '../../../services/services';
 import type { Attempt } from '../../attempts/attempt';
-import { invalidateHistory } from '../../rating/hooks/useHistoryMutation';
+import { invalidateHistory } from '../../rating/historyCache';
 import { recomputeRatings } from '../../rating/ratingQueries';
 import { recordPracticeAnswer } from '../practiceQueries';
 import type { PracticeStore, Verdict } from '../practiceStore';

@@ -6,8 +6,8 @@ import { useServices } from '../../../services/services';
 import { callWithToken } from '../../session/callWithToken';
 import { sessionStore, useOwnerId, useSession } from '../../session/sessionStore';
 import { getDeviceId } from '../deviceId';
+import { RATING_SYNC_QUERY_KEY, refetchHistory } from '../historyCache';
 import { applyAccountRating, createRatingUpload } from '../syncRating';
-import { RATING_SYNC_QUERY_KEY, refetchHistory } from './useHistoryMutation';
 
 /** Syncs on launch, sign-in, reconnect, return to the foreground and `invalidateHistory`. */
 export function useRatingSync(): void {
