@@ -4,14 +4,14 @@ import type { Caller, ParticipationRecord, TestRecord, WithTasks } from '@dry-ru
 import { generateId, hashText } from './fakeRandom';
 import type { FakeStore } from './fakeStore';
 
-type StoredParticipation = WithTasks<ParticipationRecord>;
+type ParticipationWithTasks = WithTasks<ParticipationRecord>;
 
 /** Returns the test's participations, after grading any that its closing left pending. */
 export function listParticipations(
   store: FakeStore,
   test: TestRecord,
   now: Date
-): StoredParticipation[] {
+): ParticipationWithTasks[] {
   const participations = store.participations.filter(({ testId }) => testId === test.id);
   for (const participation of participations) {
     const submission = domain.gradeAtClosing(test, participation, now);
@@ -26,7 +26,7 @@ function findParticipation(
   store: FakeStore,
   caller: Caller,
   testId: string
-): { test: WithTasks<TestRecord>; participation: StoredParticipation | undefined } {
+): { test: WithTasks<TestRecord>; participation: ParticipationWithTasks | undefined } {
   const test = store.testsById.get(testId);
   domain.assertPublishedTest(test);
   const participations = listParticipations(store, test, caller.now);

@@ -14,7 +14,7 @@ import { participations, tests } from './tables';
 import { testRecordColumns } from './testQueries';
 
 type ParticipationKey = Pick<ParticipationRecord, 'testId' | 'userId'>;
-type StoredParticipation = WithTasks<ParticipationRecord>;
+type ParticipationWithTasks = WithTasks<ParticipationRecord>;
 
 const { sequenceNumber, score, tasks, ...recordColumns } = getTableColumns(participations);
 const columnsWithTasks = { ...recordColumns, tasks };
@@ -51,7 +51,7 @@ const updateSavedAnswers = definePreparedQuery('update_saved_answers', executor 
 
 export async function insertParticipation(
   executor: Executor,
-  participation: StoredParticipation
+  participation: ParticipationWithTasks
 ): Promise<void> {
   await executor.insert(participations).values(participation);
 }
@@ -67,7 +67,7 @@ export async function findTestAndParticipation(
 export async function findParticipationWithTasks(
   executor: Executor,
   key: ParticipationKey
-): Promise<StoredParticipation | undefined> {
+): Promise<ParticipationWithTasks | undefined> {
   const [row] = await selectWithTasks(executor).execute(key);
   return row;
 }
@@ -76,7 +76,7 @@ export async function findParticipationById(
   executor: Executor,
   testId: string,
   participationId: string
-): Promise<StoredParticipation | undefined> {
+): Promise<ParticipationWithTasks | undefined> {
   const [row] = await executor
     .select(columnsWithTasks)
     .from(participations)
@@ -88,7 +88,7 @@ export async function findParticipationById(
 export async function lockParticipation(
   transaction: Executor,
   key: ParticipationKey
-): Promise<StoredParticipation | undefined> {
+): Promise<ParticipationWithTasks | undefined> {
   const [row] = await selectForUpdate(transaction).execute(key);
   return row;
 }

@@ -8,7 +8,7 @@ import { LOCAL_OWNER_ID } from './ownerId';
 const accountSchema = z.object({ userId: z.string(), email: z.string() });
 export type Account = z.infer<typeof accountSchema>;
 
-export interface Session {
+export interface SessionState {
   account: Account | null;
   /** Null with an account when the token has expired: its data stays visible until sign-out. */
   token: string | null;
@@ -20,7 +20,7 @@ const accountStore = createPersistentStore(
 );
 
 /** The account and its token change in one update, so no reader pairs one with another's token. */
-export const sessionStore = createStore<Session>(() => ({ account: null, token: null }));
+export const sessionStore = createStore<SessionState>(() => ({ account: null, token: null }));
 
 export async function loadSession(tokenStore: TokenStore): Promise<void> {
   await accountStore.loadState();
@@ -55,7 +55,7 @@ export function expireToken(token: string): void {
   }
 }
 
-export function useSession(): Session {
+export function useSession(): SessionState {
   return useStore(sessionStore);
 }
 

@@ -14,7 +14,7 @@ import { mergeAnswers } from './answers';
 import type { ParticipationRecord, TestRecord, WithTasks } from './records';
 import { calculateRemainingSec, canStartTest, getTestState, isTestClosed } from './timing';
 
-type StoredParticipation = WithTasks<ParticipationRecord>;
+type ParticipationWithTasks = WithTasks<ParticipationRecord>;
 
 /** Without shuffle, one student's answers are the whole class's key, so they wait for closing. */
 function areAnswersRevealed(test: TestRecord, submission: Submission | null, now: Date): boolean {
@@ -23,7 +23,7 @@ function areAnswersRevealed(test: TestRecord, submission: Submission | null, now
 
 function selectVisibleTasks(
   test: TestRecord,
-  { tasks, submission }: StoredParticipation,
+  { tasks, submission }: ParticipationWithTasks,
   now: Date
 ): VisibleTasks {
   if (areAnswersRevealed(test, submission, now)) {
@@ -37,7 +37,7 @@ function listCurrentAnswers({
   tasks,
   savedAnswers,
   submission,
-}: StoredParticipation): TaskAnswer[] {
+}: ParticipationWithTasks): TaskAnswer[] {
   const answers = mergeAnswers(savedAnswers, submission?.answers ?? []);
   return tasks.flatMap(({ id }) => {
     const given = answers[id];
@@ -70,7 +70,7 @@ export function previewTest(test: TestRecord | undefined, now: Date): TestPrevie
 
 export function toParticipation(
   test: TestRecord,
-  participation: StoredParticipation,
+  participation: ParticipationWithTasks,
   now: Date
 ): Participation {
   const { displayName, startedAt, submission } = participation;
@@ -92,7 +92,7 @@ export function toParticipation(
 
 export function toSubmissionReceipt(
   test: TestRecord,
-  participation: StoredParticipation & { submission: Submission },
+  participation: ParticipationWithTasks & { submission: Submission },
   now: Date
 ): SubmissionReceipt {
   return {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../../constants/layout';
 import { IconTile, Touchable } from '../../../components/ui';
-import { useSession, type Session } from '../../session/sessionStore';
+import { useSession, type SessionState } from '../../session/sessionStore';
 
 const APPEARANCES = {
   signedOut: { label: 'Sign in', path: '/sign-in', icon: 'user', tone: 'accent' },
@@ -12,7 +12,7 @@ const APPEARANCES = {
   signedIn: { label: 'Your account', path: '/settings', icon: 'user-check', tone: 'accent' },
 } as const;
 
-function getSessionState({ account, token }: Session): keyof typeof APPEARANCES {
+function getSessionStatus({ account, token }: SessionState): keyof typeof APPEARANCES {
   if (account === null) {
     return 'signedOut';
   }
@@ -20,7 +20,7 @@ function getSessionState({ account, token }: Session): keyof typeof APPEARANCES 
 }
 
 export function AccountButton(): ReactElement {
-  const { label, path, icon, tone } = APPEARANCES[getSessionState(useSession())];
+  const { label, path, icon, tone } = APPEARANCES[getSessionStatus(useSession())];
   return (
     <Touchable aria-label={label} onPress={() => router.navigate(path)} style={styles.button}>
       <IconTile icon={icon} tone={tone} isRound />
