@@ -47,7 +47,7 @@ it('tells a submission that races a close the score that the teacher sees', asyn
 });
 
 // Moving the clock back reproduces a request that arrived before a close and was handled after it.
-it('counts a submission that arrived before the close that overtook it', async () => {
+it('counts a submission that arrived before a close but is processed after it', async () => {
   const { student, correctAnswers, closeTest, getResults } = await startParticipation();
   await student.saveAnswers(correctAnswers.slice(0, 1));
   await closeTest();
@@ -59,7 +59,7 @@ it('counts a submission that arrived before the close that overtook it', async (
   expect((await getResults()).submissions).toMatchObject([{ score: 5, endedBy: 'student' }]);
 });
 
-it('does not let a join that a close overtook reopen the test', async () => {
+it('keeps a test closed when an earlier join is processed after the close', async () => {
   const { test, closeTest } = await publishTest({ timeLimitMin: 5 });
   await closeTest();
   clock.advanceBy({ seconds: -1 });
@@ -142,7 +142,7 @@ it('starts one participation for 10 simultaneous joins of one student', async ()
   expect(values).toEqual(Array(10).fill(await api.getParticipation(token, test.id)));
 });
 
-it('gives distinct names to 10 namesakes who join at once', async () => {
+it('numbers the display name of 10 simultaneous joins that repeat it', async () => {
   const { test } = await publishTest();
 
   const { values } = await runConcurrently(10, () => joinStudent(test.id, 'Student'));

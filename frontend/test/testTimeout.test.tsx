@@ -78,7 +78,7 @@ describe('at timeout', () => {
 });
 
 describe.each([10, -10])('a device clock that is %i minutes off', minutes => {
-  it('leaves the remaining time right when it is wrong from the start', async () => {
+  it('does not affect the remaining time when it is wrong from the start', async () => {
     const classroom = await createClassroom(FIVE_MINUTES);
     shiftDeviceClock({ minutes });
     await joinTest(classroom);
@@ -88,7 +88,7 @@ describe.each([10, -10])('a device clock that is %i minutes off', minutes => {
     expect(screen.getByRole('timer')).toHaveTextContent(ABOUT_FOUR_MINUTES);
   });
 
-  it('leaves the remaining time right when it changes offline', async () => {
+  it('does not affect the remaining time when it changes offline', async () => {
     const { device } = await startTest(FIVE_MINUTES);
     await device.networkStatus.setConnected(false);
 
@@ -98,7 +98,7 @@ describe.each([10, -10])('a device clock that is %i minutes off', minutes => {
     expect(screen.getByRole('timer')).toHaveTextContent(ABOUT_FOUR_MINUTES);
   });
 
-  it('leaves the remaining time right when it changes in the background', async () => {
+  it('does not affect the remaining time when it changes in the background', async () => {
     await startTest(FIVE_MINUTES);
     await advanceTime({ minutes: 1 });
 

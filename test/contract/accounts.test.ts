@@ -31,14 +31,14 @@ describe.each(await startContractTargets())('accounts on the $name', target => {
     await expectRefusal(api.verifySignInCode(verification), 'INVALID_SIGN_IN_CODE');
   });
 
-  it('accepts the right code on the fifth try', async () => {
+  it('accepts the correct code on the fifth try', async () => {
     const verification = await requestCode();
     await enterWrongCodes(verification, 4);
 
     expect(await api.verifySignInCode(verification)).toHaveProperty('token');
   });
 
-  it('refuses the right code on the sixth try', async () => {
+  it('refuses the correct code on the sixth try', async () => {
     const verification = await requestCode();
     await enterWrongCodes(verification, 5);
 

@@ -11,7 +11,7 @@ import { expect, test } from './support/fixtures';
 
 const TASK_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
-/** Three students have each score from 1 to 10, and get exactly tasks 1 to `score` right. */
+/** Three students have each score from 1 to 10, and answer only tasks 1 to `score` correctly. */
 const ROSTER = Array.from({ length: 30 }, (_, index) => ({
   displayName: `Student ${String(index + 1).padStart(2, '0')}`,
   score: (index % 10) + 1,

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../config';
 
-/** Applies pending migrations in one transaction. Instances that start together take turns. */
+/** Applies pending migrations in one transaction. An advisory lock serializes instances. */
 export async function applyMigrations(databaseUrl: string): Promise<void> {
   const client = new pg.Client(databaseUrl);
   await client.connect();

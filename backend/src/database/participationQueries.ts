@@ -137,7 +137,7 @@ export function listUngradedKeys(
     .where(and(inArray(testId, testIds), isNull(submission), ne(savedAnswers, {})));
 }
 
-/** Merges `answers` into the saved ones atomically. Returns false if a submission got in first. */
+/** Merges `answers` into the saved ones atomically. Returns false if a submission is stored. */
 export async function mergeSavedAnswers(
   executor: Executor,
   key: ParticipationKey,

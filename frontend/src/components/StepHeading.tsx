@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { Column, Text } from './ui';
 
-/** Opens a screen that asks for one thing. `children` is the sentence under the title. */
+/** The heading of a screen with one input. `children` is the sentence under the title. */
 export function StepHeading({
   title,
   children,

@@ -98,7 +98,7 @@ async function deliverSubmission(context: SyncContext, queued: StoredParticipati
 }
 
 /**
- * Takes a participation as far as it can go: saves its answers, submits it, then fetches the
+ * Runs the pending steps of a participation: saves its answers, submits it, then fetches the
  * revealed answers. It is safe to repeat after any failure. Calls for one key must not overlap.
  */
 export async function syncParticipation(

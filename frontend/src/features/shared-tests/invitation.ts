@@ -1,6 +1,6 @@
 import { addAttribution, createJoinLink, type Test } from '@dry-run/domain';
 
-/** Returns the text that Share and Copy hand out. */
+/** Returns the text for the share sheet and the clipboard. */
 export function formatInvitation({ title, joinCode }: Test, installUrl: string): string {
   const lines = [
     `Join the test “${title}” in Dry Run.`,

@@ -45,7 +45,7 @@ export function assertCanSaveAnswers(
 
 /**
  * Returns the submission to store, or throws the refusal. The arrival time `now` decides, so a
- * request that beat `closesAt` replaces a grade that closing produced while it was queued.
+ * request that preceded `closesAt` replaces a grade that closing produced while it was queued.
  */
 export function acceptSubmission(
   test: TestRecord,

@@ -17,7 +17,7 @@ import { hasTimerExpired } from '../testTimer';
 const SAVE_DEBOUNCE_MS = 600;
 /** Wi-Fi that regains its internet access gives no reconnect event. */
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
-/** Finds out that the teacher has closed the test or moved its end. */
+/** Polling detects that the owner has closed the test or changed `openUntil`. */
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 interface SyncProps {

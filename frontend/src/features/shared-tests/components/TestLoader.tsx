@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTests } from '../hooks/useTests';
 import { FallbackScreen } from './FallbackScreen';
 
-/** Spares a reload of the whole list at every step between a test's screens. */
+/** Avoids refetching the whole list on each navigation between a test's screens. */
 const STALE_TIME_MS = 10 * SECOND_MS;
 
 interface TestLoaderProps {
