@@ -1,6 +1,6 @@
 import type { Step } from '../evaluator/machine';
 import { observeRun, type TaskInstance } from '../generator/taskInstance';
-import type { Statement } from '../program/tree';
+import type { Expression, Statement } from '../program/tree';
 import { getStepContext, type StepContext } from '../trace/stepText';
 
 /** A step that is also the context for `printExpression` and `printWithValues`. */
@@ -20,4 +20,16 @@ export function recordSteps(instance: TaskInstance, input: number[]): RecordedSt
 /** Returns the steps of `statement`, without those of the calls that it makes. */
 export function filterSteps(steps: RecordedStep[], statement: Statement): RecordedStep[] {
   return steps.filter(step => step.statement === statement && step.kind !== 'call');
+}
+
+/** Returns the first step in which one of `statements` returns a value, with its expression. */
+export function findFirstReturn(
+  steps: RecordedStep[],
+  statements: Statement[]
+): { step: RecordedStep; value: Expression } | null {
+  const step = steps.find(
+    ({ kind, statement }) => kind === 'return' && statements.includes(statement)
+  );
+  const value = step?.statement.kind === 'return' ? step.statement.value : null;
+  return step && value ? { step, value } : null;
 }

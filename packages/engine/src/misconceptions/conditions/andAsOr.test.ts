@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
 import { listDiagnoses } from '../../../test/listDiagnoses';
-import { declareVariable, printValues } from '../../templates/authoring';
+import {
+  declareVariable,
+  defineFunction,
+  printValues,
+  returnValue,
+} from '../../templates/authoring';
 import { andAsOr } from './andAsOr';
 
 it('explains a conjunction', () => {
@@ -18,6 +23,13 @@ it('explains a disjunction', () => {
   const items = [declareVariable('x', 5), printValues('x < 2 || x > 4')];
   expect(listDiagnoses(andAsOr, items, 'java')).toEqual([
     '2: false is what you get if `||` is read as `&&` in `x < 2 || x > 4`. `||` needs only one true side, and `5 > 4` is true.',
+  ]);
+});
+
+it('names the call that short-circuit evaluation skips', () => {
+  const items = [defineFunction('f', ['n'], [returnValue('n > 0')]), printValues('f(1) || f(0)')];
+  expect(listDiagnoses(andAsOr, items)).toEqual([
+    expect.stringContaining('`f(1)` is true, so `f(0)` is not called.'),
   ]);
 });
 

@@ -38,10 +38,14 @@ function explainOperator(
   }
   const actualText = `\`${step.syntax.operators[actual].text}\``;
   const assumedText = `\`${step.syntax.operators[assumed].text}\``;
+  const skipsCall = decidingOperand === condition.left && condition.right.kind === 'call';
+  const consequence = skipsCall
+    ? `, so ${quoteExpression(condition.right, step)} is not called`
+    : '';
   return {
     statement: step.statement,
     premise: `${actualText} is read as ${assumedText} in ${quoteExpression(condition, step)}`,
-    correction: `${actualText} ${rule} ${describeCondition(decidingOperand, step)}.`,
+    correction: `${actualText} ${rule} ${describeCondition(decidingOperand, step)}${consequence}.`,
   };
 }
 

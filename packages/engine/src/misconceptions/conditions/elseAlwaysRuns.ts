@@ -25,7 +25,7 @@ function explainElse(ladder: Branch, steps: RecordedStep[]): Explanation | null 
   return {
     statement: arm,
     premise: 'the `else` part always runs',
-    correction: `${describeCondition(arm.condition, step)}, so its \`else\` part is skipped.`,
+    correction: `${describeCondition(arm.condition, step)}, so the \`else\` part below it is skipped.`,
   };
 }
 

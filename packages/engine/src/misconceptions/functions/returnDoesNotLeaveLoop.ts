@@ -4,7 +4,7 @@ import { mapProgram } from '../../program/mapProgram';
 import { flattenBlock, isLoop } from '../../program/traversal';
 import type { Program, Statement } from '../../program/tree';
 import type { Explanation, Misconception, Misreading } from '../misconception';
-import type { RecordedStep } from '../recordSteps';
+import { findFirstReturn, type RecordedStep } from '../recordSteps';
 import { printRecordedValue, quoteStatement } from '../shared/quoting';
 
 /** No template can use these names, because they have an underscore. */
@@ -36,16 +36,15 @@ function explainReturn(
   returns: Statement[],
   steps: RecordedStep[]
 ): Explanation | null {
-  const step = steps.find(
-    ({ kind, statement }) => kind === 'return' && returns.includes(statement)
-  );
-  if (step?.statement.kind !== 'return' || step.statement.value === null) {
+  const firstReturn = findFirstReturn(steps, returns);
+  if (firstReturn === null) {
     return null;
   }
+  const { step, value } = firstReturn;
   return {
     statement: step.statement,
     premise: `the loop goes on after ${quoteStatement(step.statement, instance)} and the last match counts`,
-    correction: `That line leaves \`${step.scope.functionName}\` at the first match, here with the result ${printRecordedValue(step.statement.value, step)}.`,
+    correction: `That line leaves \`${step.scope.functionName}\` at the first match, here with the result ${printRecordedValue(value, step)}.`,
   };
 }
 

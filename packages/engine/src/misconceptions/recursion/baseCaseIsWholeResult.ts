@@ -2,7 +2,7 @@ import { mapProgram } from '../../program/mapProgram';
 import { flattenBlock, listCalls } from '../../program/traversal';
 import type { Program, Statement } from '../../program/tree';
 import type { Explanation, Misconception } from '../misconception';
-import type { RecordedStep } from '../recordSteps';
+import { findFirstReturn, type RecordedStep } from '../recordSteps';
 import { quoteWithValues } from '../shared/quoting';
 import { listRecursiveFunctions } from './listRecursiveFunctions';
 
@@ -25,16 +25,15 @@ function collectReplacements(program: Program): Map<Statement, Statement> {
 }
 
 function explainUnwinding(returns: Statement[], steps: RecordedStep[]): Explanation | null {
-  const step = steps.find(
-    ({ kind, statement }) => kind === 'return' && returns.includes(statement)
-  );
-  if (step?.statement.kind !== 'return' || step.statement.value === null) {
+  const firstReturn = findFirstReturn(steps, returns);
+  if (firstReturn === null) {
     return null;
   }
+  const { step, value } = firstReturn;
   return {
     statement: step.statement,
     premise: 'the first value to be returned is the final result',
-    correction: `The earlier calls are still waiting to finish their own calculations, starting with ${quoteWithValues(step.statement.value, step)}.`,
+    correction: `The earlier calls are still waiting to finish their own calculations, starting with ${quoteWithValues(value, step)}.`,
   };
 }
 

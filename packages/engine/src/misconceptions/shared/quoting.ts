@@ -24,11 +24,20 @@ export function quoteWithValues(expression: Expression, step: RecordedStep): str
   return `\`${printWithValues(expression, step)}\``;
 }
 
-/** "`7 < 9` is true", or "`p` is true" where the filled-in text would be only `True`. */
+/** Keeps a variable or a call, which would otherwise be filled in as just `True`. */
+function quoteCondition(condition: Expression, step: RecordedStep): string {
+  if (condition.kind === 'call') {
+    const argumentTexts = condition.args.map(argument => printWithValues(argument, step));
+    return `\`${condition.name}(${argumentTexts.join(', ')})\``;
+  }
+  return condition.kind === 'variable'
+    ? quoteExpression(condition, step)
+    : quoteWithValues(condition, step);
+}
+
+/** "`7 < 9` is true" */
 export function describeCondition(condition: Expression, step: RecordedStep): string {
-  const isBareValue = condition.kind === 'variable' || condition.kind === 'call';
-  const code = isBareValue ? quoteExpression(condition, step) : quoteWithValues(condition, step);
-  return `${code} is ${step.values.get(condition) === true}`;
+  return `${quoteCondition(condition, step)} is ${step.values.get(condition) === true}`;
 }
 
 /** Returns the value that `expression` had in `step`, as source code spells it. */
