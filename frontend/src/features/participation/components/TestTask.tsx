@@ -11,10 +11,10 @@ import {
   ScreenFooter,
   useThemeColors,
 } from '../../../components/ui';
+import { AnswerEntry } from '../../task/components/AnswerEntry';
 import { OptionList } from '../../task/components/OptionList';
 import { TaskHeader } from '../../task/components/TaskHeader';
 import { TaskStatement } from '../../task/components/TaskStatement';
-import { TypedAnswerInput } from '../../task/components/TypedAnswerInput';
 import { updateParticipation } from '../participationStore';
 import { changeAnswer } from '../participationTransitions';
 import { countAnsweredTasks, type StoredParticipation } from '../storedParticipation';
@@ -66,9 +66,13 @@ export function TestTask({
       </ScreenBody>
       <ScreenFooter>
         <SaveStatus participation={participation} />
-        {!task.options && (
-          <TypedAnswerInput key={taskId} value={given} onChange={saveAnswer} onSubmit={showNext} />
-        )}
+        <AnswerEntry
+          options={task.options}
+          key={taskId}
+          value={given}
+          onChange={saveAnswer}
+          onSubmit={showNext}
+        />
         <Row gap="sm">
           <IconButton
             icon="arrow-left"

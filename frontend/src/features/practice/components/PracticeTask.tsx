@@ -14,9 +14,9 @@ import {
   StorageErrorNotice,
 } from '../../../components/ui';
 import type { Attempt } from '../../attempts/attempt';
+import { AnswerEntry } from '../../task/components/AnswerEntry';
 import { OptionList } from '../../task/components/OptionList';
 import { TaskStatement } from '../../task/components/TaskStatement';
-import { TypedAnswerInput } from '../../task/components/TypedAnswerInput';
 import { useCheckAnswer } from '../hooks/useCheckAnswer';
 import type { PracticeStore } from '../practiceStore';
 import { FeedbackPanel } from './FeedbackPanel';
@@ -63,13 +63,12 @@ export function PracticeTask({ store, attempt, task, onNext }: PracticeTaskProps
       ) : (
         <ScreenFooter>
           {isError && <StorageErrorNotice title="Your answer was not saved" />}
-          {!task.options && (
-            <TypedAnswerInput
-              value={draftAnswer}
-              onChange={setDraftAnswer}
-              onSubmit={checkDraftAnswer}
-            />
-          )}
+          <AnswerEntry
+            options={task.options}
+            value={draftAnswer}
+            onChange={setDraftAnswer}
+            onSubmit={checkDraftAnswer}
+          />
           <DoubleTapGuard>
             <Row gap="md">
               <Button
