@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { browserServices } from './browser/browserServices';
+import './browser/preview.css';
 import { createSampleApi } from './fakeApi/sampleClass';
 import { getBackendUrl } from './getBackendUrl';
 

@@ -67,6 +67,8 @@ async function captureViewports(page: Page, pathPrefix: string) {
 }
 
 async function captureLargeText(page: Page, filePath: string) {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await waitForLayout(page);
   const restoreFontScale = await emulateFontScale(page, 2);
   await saveScreenshot(page, PHONE_VIEWPORT, filePath);
   await restoreFontScale();

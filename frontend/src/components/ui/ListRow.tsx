@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titleLine: { columnGap: SPACING.sm },
-  title: { flexShrink: 1, fontSize: 15 },
+  title: { maxWidth: '100%', fontSize: 15 },
 });

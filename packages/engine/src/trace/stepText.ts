@@ -60,7 +60,7 @@ export function printWithValues(expression: Expression, context: StepContext): s
 }
 
 /** Prints the range of `loop` with its values filled in: `range(2, 6)`, `i < 6` or `2 to 5`. */
-export function printRangeWithValues(loop: StatementOf<'for'>, context: StepContext): string {
+function printRangeWithValues(loop: StatementOf<'for'>, context: StepContext): string {
   const start = substituteValues(loop.start, context);
   const bound = substituteValues(loop.bound, context);
   return context.syntax.printLoopRange({ ...loop, start, bound }, context);

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { Badge, Card, Text } from '../../../components/ui';
 import { CodeListing } from '../../task/components/CodeListing';
 
 export function FirstLaunchCard(): ReactElement {
+  // The listing is a picture of fixed width, so it cancels the system's text scaling.
+  const fontSize = 15 / useWindowDimensions().fontScale;
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.picture}>
-        <CodeListing code={'a = 3\nprint(a + 4)'} lang="py" fontSize={15} />
+        <CodeListing code={'a = 3\nprint(a + 4)'} lang="py" fontSize={fontSize} />
         <View style={styles.answer}>
           <Badge label="7" tone="correct" leadingIcon="check" isLarge />
         </View>

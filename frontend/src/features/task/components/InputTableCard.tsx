@@ -1,8 +1,9 @@
 import type { InputTable } from '@dry-run/engine';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
+import { AutoScrollView } from '../../../components/AutoScrollView';
 import { Text, useThemeColors } from '../../../components/ui';
 
 interface TableColumnProps {
@@ -42,12 +43,7 @@ export function InputTableCard({ columns: names, rows: runs }: InputTable): Reac
   const colors = useThemeColors();
   return (
     <View style={[styles.table, { borderColor: colors.border, backgroundColor: colors.surface }]}>
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={styles.runs}
-      >
+      <AutoScrollView horizontal cueColor="surface" contentContainerStyle={styles.runs}>
         <View aria-hidden>
           <TableColumn heading="Run" cells={names} isNameColumn />
         </View>
@@ -64,7 +60,7 @@ export function InputTableCard({ columns: names, rows: runs }: InputTable): Reac
             </View>
           ))}
         </View>
-      </ScrollView>
+      </AutoScrollView>
     </View>
   );
 }

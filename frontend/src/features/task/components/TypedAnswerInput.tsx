@@ -80,8 +80,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     fontFamily: FONTS.code,
     fontSize: 18,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   toggle: {
     minWidth: 52,

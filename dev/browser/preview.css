@@ -1,0 +1,4 @@
+/* A phone draws no focus ring around a text field. */
+input {
+  outline: none;
+}
