@@ -1,11 +1,4 @@
-import {
-  ALL_LANGUAGES,
-  DIFFICULTIES,
-  QUESTION_KINDS,
-  RESULT_TYPES,
-  TOPIC_IDS,
-  type GeneratedTask,
-} from '@dry-run/engine';
+import { ALL_LANGUAGES, DIFFICULTIES, TOPIC_IDS, type GeneratedTask } from '@dry-run/engine';
 import { z } from 'zod';
 
 export const langSchema = z.enum(ALL_LANGUAGES);
@@ -31,8 +24,9 @@ export const generatedTaskSchema = studentTaskSchema.extend({
   seed: z.number(),
   params: z.record(z.string(), z.union([z.number(), z.array(z.number())])),
   runnableSource: z.string(),
-  questionKind: z.enum(QUESTION_KINDS),
-  resultType: z.enum(RESULT_TYPES),
+  // A newer server can add values. The app only compares these two, so it preserves any string.
+  questionKind: z.string() as z.ZodType<GeneratedTask['questionKind']>,
+  resultType: z.string() as z.ZodType<GeneratedTask['resultType']>,
   expected: z.string(),
 }) satisfies z.ZodType<GeneratedTask>;
 
