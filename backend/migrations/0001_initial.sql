@@ -62,6 +62,7 @@ CREATE TABLE participations (
   started_at timestamptz NOT NULL,
   tasks json NOT NULL,
   saved_answers jsonb NOT NULL,
+  saved_revision integer NOT NULL DEFAULT 0,
   submission jsonb,
   score integer GENERATED ALWAYS AS ((submission ->> 'score')::integer) STORED,
   UNIQUE (test_id, user_id)

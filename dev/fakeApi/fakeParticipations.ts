@@ -76,13 +76,18 @@ export function saveAnswers(
   store: FakeStore,
   caller: Caller,
   testId: string,
-  { answers }: domain.AnswerUpdate
-): domain.RemainingTime {
+  update: domain.AnswerUpdate
+): domain.SaveReceipt {
   const { test, participation } = findParticipation(store, caller, testId);
   domain.assertJoined(participation);
-  domain.assertCanSaveAnswers(test, participation, answers, caller.now);
-  participation.savedAnswers = domain.mergeAnswers(participation.savedAnswers, answers);
-  return { remainingSec: domain.calculateRemainingSec(test, participation.startedAt, caller.now) };
+  domain.assertCanSaveAnswers(test, participation, update.answers, caller.now);
+  const remainingSec = domain.calculateRemainingSec(test, participation.startedAt, caller.now);
+  if (domain.isUpdateStale(participation, update)) {
+    return { remainingSec, conflictingRevision: participation.savedRevision };
+  }
+  participation.savedAnswers = domain.mergeAnswers(participation.savedAnswers, update.answers);
+  participation.savedRevision = update.revision ?? participation.savedRevision;
+  return { remainingSec };
 }
 
 export function submitTest(

@@ -38,7 +38,7 @@ describe('answers', () => {
     await advanceTime({ seconds: 2 });
 
     const updates = saveAnswers.mock.calls.map(([, , update]) => update);
-    expect(updates).toEqual([{ answers: [{ taskId, given: '42' }] }]);
+    expect(updates).toEqual([{ answers: [{ taskId, given: '42' }], revision: 1 }]);
   });
 
   it('saves at once when the app goes to the background', async () => {

@@ -45,8 +45,17 @@ const selectDisplayNames = definePreparedQuery('select_display_names', executor 
 const updateSavedAnswers = definePreparedQuery('update_saved_answers', executor =>
   executor
     .update(participations)
-    .set({ savedAnswers: sql`${participations.savedAnswers} || ${sql.placeholder('answers')}` })
-    .where(and(HAS_KEY, isNull(participations.submission)))
+    .set({
+      savedAnswers: sql`${participations.savedAnswers} || ${sql.placeholder('answers')}`,
+      savedRevision: sql`${sql.placeholder('revision')}`,
+    })
+    .where(
+      and(
+        HAS_KEY,
+        isNull(participations.submission),
+        eq(participations.savedRevision, sql.placeholder('savedRevision'))
+      )
+    )
 );
 
 export async function insertParticipation(
@@ -137,13 +146,18 @@ export function listUngradedKeys(
     .where(and(inArray(testId, testIds), isNull(submission), ne(savedAnswers, {})));
 }
 
-/** Merges `answers` into the saved ones atomically. Returns false if a submission is stored. */
+/**
+ * Merges `answers` into the saved ones atomically. Returns false if a submission is stored or the
+ * stored revision is no longer `savedRevision`.
+ */
 export async function mergeSavedAnswers(
   executor: Executor,
-  key: ParticipationKey,
-  answers: AnswersByTaskId
+  { testId, userId, savedRevision }: ParticipationRecord,
+  answers: AnswersByTaskId,
+  revision = savedRevision
 ): Promise<boolean> {
-  const result = await updateSavedAnswers(executor).execute({ ...key, answers });
+  const params = { testId, userId, savedRevision, answers, revision };
+  const result = await updateSavedAnswers(executor).execute(params);
   return result.rowCount === 1;
 }
 

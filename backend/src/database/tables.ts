@@ -76,6 +76,7 @@ export const participations = pgTable('participations', {
   startedAt: timestamp('started_at', WITH_TIME_ZONE).notNull(),
   tasks: json('tasks').$type<GeneratedTask[]>().notNull(),
   savedAnswers: jsonb('saved_answers').$type<AnswersByTaskId>().notNull(),
+  savedRevision: integer('saved_revision').notNull(),
   submission: jsonb('submission').$type<Submission>(),
   /** PostgreSQL generates it from `submission`. */
   score: integer('score'),

@@ -2,7 +2,7 @@ import {
   answerUpdateSchema,
   joinRequestSchema,
   participationSchema,
-  remainingTimeSchema,
+  saveReceiptSchema,
   submissionReceiptSchema,
   submissionRequestSchema,
   testPreviewSchema,
@@ -65,10 +65,9 @@ export const participationRoutes: FastifyPluginAsyncZod<ServiceContext> = async 
       summary: 'Save changed answers',
       params: testParamsSchema,
       body: answerUpdateSchema,
-      response: { 200: remainingTimeSchema },
+      response: { 200: saveReceiptSchema },
     },
-    handler: request =>
-      saveAnswers(context, getCaller(request), request.params.id, request.body.answers),
+    handler: request => saveAnswers(context, getCaller(request), request.params.id, request.body),
   });
 
   app.route({

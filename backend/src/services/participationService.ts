@@ -32,21 +32,25 @@ export async function saveAnswers(
   context: ServiceContext,
   caller: Caller,
   testId: string,
-  answers: domain.TaskAnswer[]
-): Promise<domain.RemainingTime> {
+  update: domain.AnswerUpdate
+): Promise<domain.SaveReceipt> {
   const { database } = context;
   const { userId, now } = caller;
   const key = { testId, userId };
   const { test, participation } = await queries.findTestAndParticipation(database, key);
   domain.assertPublishedTest(test);
   domain.assertJoined(participation);
-  domain.assertCanSaveAnswers(test, participation, answers, now);
-  const changes = domain.mergeAnswers({}, answers);
-  if (!(await queries.mergeSavedAnswers(database, key, changes))) {
-    // The row was submitted, graded or deleted since it was read. A second read gives the refusal.
-    return saveAnswers(context, caller, testId, answers);
+  domain.assertCanSaveAnswers(test, participation, update.answers, now);
+  const remainingSec = domain.calculateRemainingSec(test, participation.startedAt, now);
+  if (domain.isUpdateStale(participation, update)) {
+    return { remainingSec, conflictingRevision: participation.savedRevision };
   }
-  return { remainingSec: domain.calculateRemainingSec(test, participation.startedAt, now) };
+  const changes = domain.mergeAnswers({}, update.answers);
+  if (!(await queries.mergeSavedAnswers(database, participation, changes, update.revision))) {
+    // The row was saved, submitted, graded or deleted since it was read, so the checks run again.
+    return saveAnswers(context, caller, testId, update);
+  }
+  return { remainingSec };
 }
 
 export async function submitTest(

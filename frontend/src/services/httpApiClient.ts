@@ -3,7 +3,7 @@ import {
   ApiError,
   errorResponseSchema,
   participationSchema,
-  remainingTimeSchema,
+  saveReceiptSchema,
   sessionSchema,
   submissionDetailSchema,
   submissionReceiptSchema,
@@ -114,7 +114,7 @@ export function createHttpApiClient(baseUrl: string, timeoutMs = REQUEST_TIMEOUT
     },
     saveAnswers: (token, testId, data) => {
       const url = createTestUrl(testId, 'participation', 'answers');
-      return fetchBody(remainingTimeSchema, { method: 'PUT', url, token, data });
+      return fetchBody(saveReceiptSchema, { method: 'PUT', url, token, data });
     },
     submitTest: (token, testId, data) => {
       const url = createTestUrl(testId, 'submissions');

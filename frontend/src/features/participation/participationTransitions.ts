@@ -3,7 +3,7 @@ import {
   mergeAnswers,
   studentTaskSchema,
   type Participation,
-  type RemainingTime,
+  type SaveReceipt,
   type StudentSubmission,
   type SubmissionRequest,
   type TaskAnswer,
@@ -39,6 +39,7 @@ export function createStoredParticipation(
     taskIndex: 0,
     answers: mergeAnswers({}, remote.answers),
     unsavedTaskIds: [],
+    revision: 0,
     timer: createTimer(remote),
     durationSec: 0,
     rejectionCode: status === 'rejected' ? 'TEST_CLOSED' : null,
@@ -76,7 +77,7 @@ export function changeAnswer(
 export function confirmSavedAnswers(
   participation: StoredParticipation,
   sentAnswers: readonly TaskAnswer[],
-  { remainingSec }: RemainingTime
+  { remainingSec }: SaveReceipt
 ): StoredParticipation {
   const { answers, unsavedTaskIds, timer } = participation;
   const savedAnswers = mergeAnswers({}, sentAnswers);

@@ -29,6 +29,8 @@ export const storedParticipationSchema = z.object({
   answers: z.record(z.string(), z.string()),
   /** The tasks whose current answer the server has not confirmed. */
   unsavedTaskIds: z.array(z.string()),
+  /** The highest revision that this phone has sent in a save, or received in a conflict. */
+  revision: z.int().default(0),
   timer: testTimerSchema,
   /** `endedBy` and `durationSec` are set when the submission is queued. */
   endedBy: z.enum(['student', 'timeout']).optional(),

@@ -1,7 +1,7 @@
 import { hasErrorCode, type ApiClient } from '@dry-run/domain';
 
 import { callWithToken } from '../session/callWithToken';
-import { updateParticipation } from './participationStore';
+import { patchParticipation, updateParticipation } from './participationStore';
 import {
   checkpointTimer,
   confirmSavedAnswers,
@@ -22,11 +22,18 @@ async function saveAnswers(
   participation: StoredParticipation
 ): Promise<void> {
   const answers = listUnsavedAnswers(participation);
-  const remainingTime = await callWithToken(participation.ownerId, token =>
-    apiClient.saveAnswers(token, participation.testId, { answers })
+  const revision = participation.revision + 1;
+  // Not awaited, so that storage cannot delay the request. A lost write only costs a conflict.
+  void patchParticipation(participation, { revision });
+  const receipt = await callWithToken(participation.ownerId, token =>
+    apiClient.saveAnswers(token, participation.testId, { answers, revision })
   );
+  if (receipt.conflictingRevision !== undefined) {
+    // Another phone of the student has used this revision.
+    return saveAnswers(apiClient, { ...participation, revision: receipt.conflictingRevision });
+  }
   await updateParticipation(participation, current =>
-    confirmSavedAnswers(current, answers, remainingTime)
+    confirmSavedAnswers(current, answers, receipt)
   );
 }
 

@@ -3,7 +3,7 @@ import type {
   AnswerUpdate,
   JoinRequest,
   Participation,
-  RemainingTime,
+  SaveReceipt,
 } from '../schemas/participation';
 import type { AccountRating, RatingUpload } from '../schemas/rating';
 import type { SubmissionDetail, TestResults } from '../schemas/results';
@@ -41,7 +41,7 @@ export interface ApiClient {
   /** Starts the test and its timer, or resumes it. */
   joinTest(token: string, testId: string, request: JoinRequest): Promise<Participation>;
   getParticipation(token: string, testId: string): Promise<Participation>;
-  saveAnswers(token: string, testId: string, update: AnswerUpdate): Promise<RemainingTime>;
+  saveAnswers(token: string, testId: string, update: AnswerUpdate): Promise<SaveReceipt>;
   submitTest(token: string, testId: string, request: SubmissionRequest): Promise<SubmissionReceipt>;
 
   getRating(token: string): Promise<AccountRating>;

@@ -8,14 +8,23 @@ import { hiddenTasksSchema, revealedTasksSchema } from './task';
 export const joinRequestSchema = z.object({ displayName: displayNameSchema });
 export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
-export const answerUpdateSchema = z.object({ answers: taskAnswerListSchema });
+export const answerUpdateSchema = z.object({
+  answers: taskAnswerListSchema,
+  /** Orders saves: the update is applied only if this exceeds every revision applied before. */
+  revision: z.int32().positive().optional(),
+});
 export type AnswerUpdate = z.infer<typeof answerUpdateSchema>;
 
-export const remainingTimeSchema = z.object({
+const remainingTimeSchema = z.object({
   /** Null when the student has no deadline. */
   remainingSec: z.int().nullable(),
 });
-export type RemainingTime = z.infer<typeof remainingTimeSchema>;
+
+export const saveReceiptSchema = remainingTimeSchema.extend({
+  /** The stored revision, present only if it prevented the update. */
+  conflictingRevision: z.int().optional(),
+});
+export type SaveReceipt = z.infer<typeof saveReceiptSchema>;
 
 const participationFieldsSchema = remainingTimeSchema.extend({
   testId: z.string(),

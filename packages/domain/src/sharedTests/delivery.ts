@@ -1,4 +1,5 @@
 import { ApiError } from '../api/apiError';
+import type { AnswerUpdate } from '../schemas/participation';
 import type { Submission, SubmissionRequest, TaskAnswer } from '../schemas/submission';
 import { countSecondsBetween } from '../time';
 import { createTestClosedError } from './access';
@@ -41,6 +42,14 @@ export function assertCanSaveAnswers(
     throw new ApiError('TIME_EXPIRED', `The participant's deadline passed ${lateSec} s ago`);
   }
   assertKnownTaskIds(test, answers);
+}
+
+/** A request that timed out on the client can still arrive, after a newer one. */
+export function isUpdateStale(
+  { savedRevision }: ParticipationRecord,
+  { revision }: AnswerUpdate
+): boolean {
+  return revision !== undefined && revision <= savedRevision;
 }
 
 /**

@@ -59,6 +59,7 @@ export function startParticipation(
     startedAt: caller.now,
     tasks,
     savedAnswers: {},
+    savedRevision: 0,
     submission: null,
   };
   return { participation, schedule: extendSchedule(test, caller) };

@@ -34,6 +34,8 @@ export interface ParticipationRecord {
   displayName: string;
   startedAt: Date;
   savedAnswers: AnswersByTaskId;
+  /** The highest `revision` among the applied saves, or 0. */
+  savedRevision: number;
   submission: Submission | null;
 }
 
