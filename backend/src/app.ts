@@ -55,6 +55,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     mailer.close();
     await database.$client.end();
   });
+  app.addHook('onRequest', async (_request, reply) => {
+    // A phone's HTTP stack otherwise writes responses, answer keys included, to its disk cache.
+    reply.header('Cache-Control', 'no-store');
+  });
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

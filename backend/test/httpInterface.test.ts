@@ -64,3 +64,14 @@ it('answers a change that the state forbids with 409', async () => {
 
   expect((await sendRequest(`PATCH /tests/${test.id}`, request)).statusCode).toBe(409);
 });
+
+it.each([
+  ['GET /tests/mine', 200, teacher.token],
+  ['GET /tests/mine', 401, undefined],
+  ['GET /tests/by-code/unknown', 404, undefined],
+])('forbids caching the response to %s with status %i', async (route, statusCode, token) => {
+  const response = await sendRequest(route, { token });
+
+  expect(response.statusCode).toBe(statusCode);
+  expect(response.headers['cache-control']).toBe('no-store');
+});
