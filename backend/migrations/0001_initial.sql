@@ -64,6 +64,7 @@ CREATE TABLE participations (
   saved_answers jsonb NOT NULL,
   saved_revision integer NOT NULL DEFAULT 0,
   submission jsonb,
+  is_diagnosis_pending boolean NOT NULL DEFAULT false,
   score integer GENERATED ALWAYS AS ((submission ->> 'score')::integer) STORED,
   UNIQUE (test_id, user_id)
 );

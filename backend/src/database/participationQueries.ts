@@ -6,18 +6,19 @@ import type {
   TestRecord,
   WithTasks,
 } from '@dry-run/domain';
-import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Executor } from './connection';
 import { definePreparedQuery } from './preparedQuery';
 import { participations, tests } from './tables';
 import { testRecordColumns } from './testQueries';
 
-type ParticipationKey = Pick<ParticipationRecord, 'testId' | 'userId'>;
+export type ParticipationKey = Pick<ParticipationRecord, 'testId' | 'userId'>;
 type ParticipationWithTasks = WithTasks<ParticipationRecord>;
 
-const { sequenceNumber, score, tasks, ...recordColumns } = getTableColumns(participations);
-const columnsWithTasks = { ...recordColumns, tasks };
+const { sequenceNumber, score, isDiagnosisPending, tasks, ...recordColumns } =
+  getTableColumns(participations);
+export const columnsWithTasks = { ...recordColumns, tasks };
 const HAS_KEY = and(
   eq(participations.testId, sql.placeholder('testId')),
   eq(participations.userId, sql.placeholder('userId'))
@@ -134,18 +135,6 @@ export async function listOutcomesByTestId(
   return outcomes;
 }
 
-/** Lists the participants who have saved answers but no submission. */
-export function listUngradedKeys(
-  executor: Executor,
-  testIds: string[]
-): Promise<ParticipationKey[]> {
-  const { testId, userId, submission, savedAnswers } = recordColumns;
-  return executor
-    .select({ testId, userId })
-    .from(participations)
-    .where(and(inArray(testId, testIds), isNull(submission), ne(savedAnswers, {})));
-}
-
 /**
  * Merges `answers` into the saved ones atomically. Returns false if a submission is stored or the
  * stored revision is no longer `savedRevision`.
@@ -167,6 +156,6 @@ export async function storeSubmission(
 ): Promise<void> {
   await transaction
     .update(participations)
-    .set({ submission })
+    .set({ submission, isDiagnosisPending: false })
     .where(eq(participations.id, submission.id));
 }

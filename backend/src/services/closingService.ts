@@ -1,26 +1,31 @@
 // Nothing runs when a test closes. The first request that needs the grades stores them.
 import { gradeAtClosing, isTestClosed, type TestRecord } from '@dry-run/domain';
 
-import { runTransaction } from '../database/connection';
 import {
   listUngradedKeys,
-  lockParticipation,
-  storeSubmission,
-} from '../database/participationQueries';
+  lockUngradedParticipations,
+  storeUndiagnosedSubmissions,
+} from '../database/closingQueries';
+import { runTransaction } from '../database/connection';
 import type { ServiceContext } from './serviceContext';
 
-export function gradeClosedParticipation(
-  { database, engineJobs }: ServiceContext,
+/** Bounds the memory for participants' tasks, and the time for which rows are locked. */
+const GRADING_BATCH_SIZE = 50;
+
+/** Leaves the diagnosis, which costs far more, to `diagnosePendingSubmissions`. */
+export function gradeClosedParticipations(
+  { database }: ServiceContext,
   test: TestRecord,
-  userId: string,
+  userIds: string[],
   now: Date
 ): Promise<void> {
   return runTransaction(database, async transaction => {
-    const participation = await lockParticipation(transaction, { testId: test.id, userId });
-    const submission = participation && gradeAtClosing(test, participation, now);
-    if (submission) {
-      const job = { submission, tasks: participation.tasks };
-      await storeSubmission(transaction, await engineJobs.diagnoseSubmission(job));
+    const participations = await lockUngradedParticipations(transaction, test.id, userIds);
+    const submissions = participations.flatMap(
+      participation => gradeAtClosing(test, participation, now) ?? []
+    );
+    if (submissions.length > 0) {
+      await storeUndiagnosedSubmissions(transaction, submissions);
     }
   });
 }
@@ -38,8 +43,10 @@ export async function gradeClosedTests(
   const closedTestIds = closedTests.map(test => test.id);
   const ungradedKeys = await listUngradedKeys(context.database, closedTestIds);
   for (const test of closedTests) {
-    for (const { userId } of ungradedKeys.filter(key => key.testId === test.id)) {
-      await gradeClosedParticipation(context, test, userId, now);
+    const userIds = ungradedKeys.filter(key => key.testId === test.id).map(key => key.userId);
+    for (let index = 0; index < userIds.length; index += GRADING_BATCH_SIZE) {
+      const batch = userIds.slice(index, index + GRADING_BATCH_SIZE);
+      await gradeClosedParticipations(context, test, batch, now);
     }
   }
 }

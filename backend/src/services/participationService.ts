@@ -4,7 +4,7 @@ import type { Caller, TestRecord } from '@dry-run/domain';
 import { runTransaction, type Executor } from '../database/connection';
 import * as queries from '../database/participationQueries';
 import { findTest } from '../database/testQueries';
-import { gradeClosedParticipation } from './closingService';
+import { gradeClosedParticipations } from './closingService';
 import type { ServiceContext } from './serviceContext';
 
 async function getPublishedTest(executor: Executor, testId: string): Promise<TestRecord> {
@@ -21,7 +21,7 @@ export async function getParticipation(
   const { database } = context;
   const test = await getPublishedTest(database, testId);
   if (domain.isTestClosed(test, now)) {
-    await gradeClosedParticipation(context, test, userId, now);
+    await gradeClosedParticipations(context, test, [userId], now);
   }
   const participation = await queries.findParticipationWithTasks(database, { testId, userId });
   domain.assertJoined(participation);

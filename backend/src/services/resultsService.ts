@@ -1,5 +1,6 @@
 import {
   assertOwnedTest,
+  isTestClosed,
   toSubmissionDetail,
   toTestResults,
   type Caller,
@@ -10,6 +11,7 @@ import {
 import { findParticipationById, listParticipations } from '../database/participationQueries';
 import { findTest, findTestWithTasks } from '../database/testQueries';
 import { gradeClosedTests } from './closingService';
+import { diagnosePendingSubmissions } from './diagnosisService';
 import type { ServiceContext } from './serviceContext';
 
 export async function getResults(
@@ -21,7 +23,10 @@ export async function getResults(
   const test = await findTestWithTasks(database, testId);
   assertOwnedTest(test, userId);
   await gradeClosedTests(context, [test], now);
-  return toTestResults(test, await listParticipations(database, testId), now);
+  const isDiagnosed =
+    !isTestClosed(test, now) || (await diagnosePendingSubmissions(context, testId));
+  const results = toTestResults(test, await listParticipations(database, testId), now);
+  return isDiagnosed ? results : { ...results, isDiagnosisPending: true };
 }
 
 export async function getSubmission(

@@ -25,6 +25,8 @@ export const testResultsSchema = z.object({
   tasks: z.array(taskOutlineSchema),
   submissions: z.array(submissionSchema),
   participants: z.array(participantSchema),
+  /** True if the scores are final but a later request will add `misconceptionId` values. */
+  isDiagnosisPending: z.boolean().optional(),
 });
 export type TestResults = z.infer<typeof testResultsSchema>;
 

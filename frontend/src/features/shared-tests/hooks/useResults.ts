@@ -8,7 +8,11 @@ import { cacheTest, getTestKey } from '../testCache';
 
 const POLLING_INTERVAL_MS = 4 * SECOND_MS;
 
-/** Polls while the test is open, its screen is focused and the app is in the foreground. */
+function canResultsChange(results: TestResults | undefined): boolean {
+  return results?.test.state === 'open' || results?.isDiagnosisPending === true;
+}
+
+/** Polls while the results can change, the screen is focused and the app is in the foreground. */
 export function useResults(test: Test): UseQueryResult<TestResults> {
   const { apiClient } = useServices();
   const isFocused = useIsFocused();
@@ -24,7 +28,7 @@ export function useResults(test: Test): UseQueryResult<TestResults> {
       }
       return results;
     },
-    refetchInterval: ({ state }) => state.data?.test.state === 'open' && POLLING_INTERVAL_MS,
+    refetchInterval: ({ state }) => canResultsChange(state.data) && POLLING_INTERVAL_MS,
     enabled: isFocused,
   });
 }
