@@ -1,6 +1,11 @@
-import { beforeEach, expect, it } from 'vitest';
+import { applyRatingUpload, EMPTY_ACCOUNT_RATING } from '@dry-run/domain';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import { createMigratedDatabase, storePractice } from '../../../test/fixtures/practiceHistory';
+import {
+  createMigratedDatabase,
+  createTasks,
+  storePractice,
+} from '../../../test/fixtures/practiceHistory';
 import { resetProgress } from './ownerProgress';
 import { listRatings } from './ratingQueries';
 import { applyAccountRating, createRatingUpload } from './syncRating';
@@ -81,4 +86,28 @@ it('keeps a reset that was made during the request', async () => {
   await applyResponse(upload, { devices: [OTHER_DEVICE] });
 
   expect((await createUpload()).resetAt).toBe(RESET_AT);
+});
+
+describe('30 correct answers recorded with the date set ahead, then synced', () => {
+  beforeEach(async () => {
+    const tasks = createTasks({ count: 30 });
+    await storePractice(database, { ownerId: OWNER_ID, tasks, startedAt: new Date(2040, 0, 1) });
+    const upload = await createUpload();
+    const caller = { userId: OWNER_ID, now: new Date(2026, 0, 1) };
+    await applyResponse(upload, applyRatingUpload(EMPTY_ACCOUNT_RATING, upload, caller));
+  });
+
+  it('leave the rating window as newer answers are recorded', async () => {
+    const outcomes = [false, false, false, false, false];
+
+    await storePractice(database, { ownerId: OWNER_ID, outcomes, startedAt: new Date(2026, 0, 2) });
+
+    expect(await listRatings(database, OWNER_ID)).toMatchObject([{ score: 75 }]);
+  });
+
+  it('stop counting after a reset from another device', async () => {
+    await applyResponse(await createUpload(), { resetAt: RESET_AT });
+
+    expect(await listRatings(database, OWNER_ID)).toEqual([]);
+  });
 });

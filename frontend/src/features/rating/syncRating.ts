@@ -1,6 +1,7 @@
 import { selectCountedAnswers, type AccountRating, type RatingUpload } from '@dry-run/domain';
 
 import type { SqlReader, SqlTransaction } from '../../services/database';
+import { applyCappedTimes } from './applyCappedTimes';
 import { listOwnAnswers, replaceRemoteAnswers } from './ratedAnswerQueries';
 import { recomputeRatings } from './ratingQueries';
 import { findReset, replaceReset } from './resetQueries';
@@ -33,6 +34,8 @@ export async function applyAccountRating(
   if ((await findUnsentResetTime(transaction, ownerId)) !== upload.resetAt) {
     return;
   }
+  const ownDevice = devices.find(device => device.deviceId === upload.deviceId);
+  await applyCappedTimes(transaction, ownerId, upload.answers, ownDevice?.answers ?? []);
   const remoteAnswers = devices
     .filter(device => device.deviceId !== upload.deviceId)
     .flatMap(device => device.answers);
