@@ -12,6 +12,7 @@ import {
 } from '../../../components/ui';
 import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
 import { importLocalProgress } from '../../rating/ownerProgress';
+import { copyLocalDisplayName } from '../copyLocalDisplayName';
 
 interface ImportStepProps {
   email: string;
@@ -19,7 +20,10 @@ interface ImportStepProps {
 }
 
 export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
-  const progressImport = useHistoryMutation(importLocalProgress);
+  const progressImport = useHistoryMutation(async (transaction, ownerId) => {
+    await importLocalProgress(transaction, ownerId);
+    await copyLocalDisplayName(ownerId);
+  });
   return (
     <>
       <ScreenBody>
@@ -29,7 +33,7 @@ export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
         <EmptyState
           icon="upload-cloud"
           title="Add this phone’s practice to your account?"
-          message="It will count toward your rating. If it is someone else’s, keep it separate: it comes back when you sign out."
+          message="It will count toward your rating, unless you have reset your progress since. If it is someone else’s, keep it separate: it comes back when you sign out."
         />
         {progressImport.isError && <StorageErrorNotice title="The practice was not added" />}
       </ScreenBody>

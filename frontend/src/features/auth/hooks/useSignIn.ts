@@ -4,17 +4,9 @@ import { useRef } from 'react';
 
 import { useServices } from '../../../services/services';
 import { hasAttempts } from '../../attempts/attemptQueries';
-import { profileStore, saveProfile } from '../../preferences/profileStore';
 import { LOCAL_OWNER_ID } from '../../session/ownerId';
 import { startSession } from '../../session/sessionStore';
-
-async function copyLocalDisplayName(userId: string): Promise<void> {
-  const profiles = profileStore.getState();
-  const displayName = profiles[LOCAL_OWNER_ID]?.displayName;
-  if (displayName && !profiles[userId]?.displayName) {
-    await saveProfile(userId, { displayName });
-  }
-}
+import { copyLocalDisplayName } from '../copyLocalDisplayName';
 
 /** Exchanges the code that was sent to `email` for a session. */
 export function useSignIn(
@@ -29,7 +21,10 @@ export function useSignIn(
       verifiedSession.current ??= await apiClient.verifySignInCode({ email, code });
       const { userId, token } = verifiedSession.current;
       const hasLocalPractice = await hasAttempts(database, LOCAL_OWNER_ID);
-      await copyLocalDisplayName(userId);
+      // With local practice, the import step first asks whether the local data is this user's.
+      if (!hasLocalPractice) {
+        await copyLocalDisplayName(userId);
+      }
       await startSession(tokenStore, { userId, email }, token);
       return { hasLocalPractice };
     },
