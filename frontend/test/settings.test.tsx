@@ -3,6 +3,7 @@ import { fireEventAsync, screen, userEvent } from '@testing-library/react-native
 
 import { storePractice } from './fixtures/practiceHistory';
 import { pressButton } from './steps/pressButton';
+import { enterText } from './steps/userInput';
 import { createDevice, renderApp } from './support/renderApp';
 
 it('stores the display name without surplus spaces', async () => {
@@ -20,6 +21,22 @@ it('names the limit of a display name that is too long', async () => {
   await userEvent.paste(await screen.findByLabelText('Display name'), 'x'.repeat(41));
 
   expect(screen.getByText('Use 40 characters or fewer')).toBeVisible();
+});
+
+it.each([
+  ['empty', ['Stu', 'S', '']],
+  ['too long', ['x'.repeat(40), 'x'.repeat(41)]],
+])('keeps the previous display name when an edit ends %s', async (_description, texts) => {
+  const device = await renderApp({ initialUrl: '/settings' });
+  await enterText('Display name', 'Student 01');
+  await device.launchApp('/settings');
+
+  for (const text of texts) {
+    await enterText('Display name', text);
+  }
+  await device.launchApp('/settings');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Student 01');
 });
 
 it('stores the code size', async () => {

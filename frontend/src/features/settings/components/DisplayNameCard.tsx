@@ -5,28 +5,27 @@ import { Card, StorageErrorNotice } from '../../../components/ui';
 import { DisplayNameField } from '../../preferences/components/DisplayNameField';
 import { useProfile, useSaveProfile } from '../../preferences/profileStore';
 
-/** Saves each valid edit at once, so leaving the screen loses nothing. */
+/**
+ * Saves valid text at once, so leaving the screen loses nothing. Invalid text restores the name
+ * from before the edit.
+ */
 export function DisplayNameCard(): ReactElement {
   const { displayName } = useProfile();
   const saveProfile = useSaveProfile();
   /** Null while the field shows the stored name. */
-  const [draftName, setDraftName] = useState<string | null>(null);
+  const [edit, setEdit] = useState<{ text: string; previousName: string } | null>(null);
   const errorMessage =
-    draftName === null
-      ? undefined
-      : displayNameSchema.safeParse(draftName).error?.issues[0]?.message;
+    edit === null ? undefined : displayNameSchema.safeParse(edit.text).error?.issues[0]?.message;
 
   function changeName(text: string): void {
-    setDraftName(text);
-    const parsedName = displayNameSchema.safeParse(text);
-    if (parsedName.success) {
-      saveProfile.mutate({ displayName: parsedName.data });
-    }
+    const previousName = edit?.previousName ?? displayName;
+    setEdit({ text, previousName });
+    saveProfile.mutate({ displayName: displayNameSchema.safeParse(text).data ?? previousName });
   }
 
   function finishEditing(): void {
     if (errorMessage === undefined && !saveProfile.isError) {
-      setDraftName(null);
+      setEdit(null);
     }
   }
 
@@ -34,7 +33,7 @@ export function DisplayNameCard(): ReactElement {
     <Card>
       <DisplayNameField
         hint="Your teacher sees this name when you take a test."
-        value={draftName ?? displayName}
+        value={edit?.text ?? displayName}
         errorMessage={errorMessage}
         onChangeText={changeName}
         onBlur={finishEditing}
