@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@dry-run/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -39,5 +40,6 @@ export function SaveStatus({
       </Row>
     );
   }
-  return error && <Fact icon="cloud-off" label="Offline. Answers are kept on this phone." />;
+  const status = hasErrorCode(error, 'NO_CONNECTION') ? 'Offline' : 'Not synced';
+  return error && <Fact icon="cloud-off" label={`${status}. Answers are kept on this phone.`} />;
 }
