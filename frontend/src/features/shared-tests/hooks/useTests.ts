@@ -1,4 +1,4 @@
-import type { Test } from '@dry-run/domain';
+import { SECOND_MS, type Test } from '@dry-run/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -7,7 +7,12 @@ import { callWithToken } from '../../session/callWithToken';
 import { useOwnerId } from '../../session/sessionStore';
 import { getTestListKey } from '../testCache';
 
-/** Loads the account's tests, and reloads them on focus once they are `staleTimeMs` old. */
+const POLLING_INTERVAL_MS = 10 * SECOND_MS;
+
+/**
+ * Loads the account's tests, and reloads them on focus once they are `staleTimeMs` old. Polls while
+ * any is open, because it can close by itself.
+ */
 export function useTests(staleTimeMs = 0): UseQueryResult<Test[]> {
   const { apiClient } = useServices();
   const ownerId = useOwnerId();
@@ -19,6 +24,8 @@ export function useTests(staleTimeMs = 0): UseQueryResult<Test[]> {
       return tests;
     },
     staleTime: staleTimeMs,
+    refetchInterval: ({ state }) =>
+      state.data?.some(test => test.state === 'open') && POLLING_INTERVAL_MS,
     enabled: isFocused,
   });
 }
