@@ -1,15 +1,17 @@
+import { ApiError } from '@dry-run/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { startPractice } from '../src/features/practice/practiceQueries';
 import { LOCAL_OWNER_ID } from '../src/features/session/ownerId';
+import { storePractice } from './fixtures/practiceHistory';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
 import { pressButton } from './steps/pressButton';
 import { completeSignIn, signIn } from './steps/signIn';
 import { createClassroom, finishTestOffline, startTest, submitTest } from './steps/takeTest';
 import { enterText, openTab } from './steps/userInput';
-import { renderApp } from './support/renderApp';
+import { createDevice, renderApp } from './support/renderApp';
 
 installFakeTimers();
 
@@ -157,5 +159,49 @@ describe('deleting the account', () => {
 
     await screen.findByText('Connection needed');
     expect(await device.database.getAllAsync('SELECT id FROM attempts', [])).toHaveLength(1);
+  });
+});
+
+describe('a lost response to deleting the account', () => {
+  async function deleteAccountWithTimeout() {
+    const device = await createDevice();
+    const { userId, token } = await device.storeSession(STUDENT_EMAIL);
+    await storePractice(device.database, { ownerId: userId });
+    await device.launchApp('/settings');
+    jest
+      .spyOn(device.apiClient, 'deleteAccount')
+      .mockRejectedValueOnce(new ApiError('TIMEOUT', 'The request timed out'));
+    await pressButton(/^Delete account/);
+    await pressButton('Delete');
+    await screen.findByText('Connection needed');
+    await device.apiClient.deleteAccount(token);
+    return device;
+  }
+
+  it('says on a retry that the deletion on the server is unconfirmed', async () => {
+    await deleteAccountWithTimeout();
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/cannot tell whether .+ was deleted/)).toBeVisible();
+  });
+
+  it('removes the data on the phone on request', async () => {
+    const device = await deleteAccountWithTimeout();
+
+    await pressButton('Delete');
+    await pressButton('Remove');
+
+    await screen.findByText('Sign in');
+    expect(await device.database.getAllAsync('SELECT id FROM attempts', [])).toEqual([]);
+  });
+
+  it('removes the data on the phone when signing in again creates a new account', async () => {
+    const device = await deleteAccountWithTimeout();
+
+    await device.launchApp('/sign-in');
+    await completeSignIn(device.apiClient, STUDENT_EMAIL);
+
+    expect(await device.database.getAllAsync('SELECT id FROM attempts', [])).toEqual([]);
   });
 });
