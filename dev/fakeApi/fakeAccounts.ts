@@ -17,7 +17,11 @@ export function deriveUserId(email: string): string {
 }
 
 export function createSession(store: FakeStore, email: string, now: Date): Session {
-  const session = { token: generateId(), userId: deriveUserId(email) };
+  let userId = deriveUserId(email);
+  while (store.deletedUserIds.has(userId)) {
+    userId = deriveUserId(userId);
+  }
+  const session = { token: generateId(), userId };
   store.sessionsByToken.set(session.token, { userId: session.userId, lastUsedAt: now });
   return session;
 }
@@ -72,4 +76,5 @@ export function deleteAccount(store: FakeStore, { userId }: Caller): void {
     participation => participation.userId !== userId && store.testsById.has(participation.testId)
   );
   store.ratingsByUserId.delete(userId);
+  store.deletedUserIds.add(userId);
 }

@@ -10,6 +10,7 @@ import type {
 export interface FakeStore {
   signInCodesByEmail: Map<string, (SignInCodeState & { code: string })[]>;
   sessionsByToken: Map<string, { userId: string; lastUsedAt: Date }>;
+  deletedUserIds: Set<string>;
   testsById: Map<string, WithTasks<TestRecord>>;
   participations: WithTasks<ParticipationRecord>[];
   ratingsByUserId: Map<string, AccountRating>;
@@ -19,6 +20,7 @@ export function createFakeStore(): FakeStore {
   return {
     signInCodesByEmail: new Map(),
     sessionsByToken: new Map(),
+    deletedUserIds: new Set(),
     testsById: new Map(),
     participations: [],
     ratingsByUserId: new Map(),

@@ -120,6 +120,15 @@ describe.each(await startContractTargets())('accounts on the $name', target => {
     await expectRefusal(student.submitTest(), 'TEST_NOT_FOUND');
   });
 
+  it('gives the email of a deleted account a new userId', async () => {
+    const email = createUniqueEmail();
+    const { token, userId } = await signIn(email);
+
+    await api.deleteAccount(token);
+
+    expect((await signIn(email)).userId).not.toBe(userId);
+  });
+
   it("deletes a student's submission with the account, without moving closesAt", async () => {
     const { student, getResults } = await startParticipation({ timeLimitMin: 5 });
     await student.submitTest();
