@@ -6,7 +6,6 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useServices } from '../../../services/services';
 import { invalidateHistory } from '../../rating/historyCache';
 import { useSession } from '../../session/sessionStore';
-import { useDeletedAccountCleanup } from '../hooks/useDeletedAccountCleanup';
 import { getSyncQueryKey } from '../hooks/useSyncStatus';
 import { useTimerValue } from '../hooks/useTimerValue';
 import { updateParticipation, useParticipations } from '../participationStore';
@@ -96,7 +95,6 @@ function TestSync({ participation }: SyncProps): ReactElement | null {
 
 /** Saves, submits and reveals the current owner's tests, whichever screen is shown. */
 export function ParticipationSync(): ReactElement {
-  useDeletedAccountCleanup();
   return (
     <>
       {useParticipations(needsSync).map(participation => (
