@@ -13,3 +13,6 @@ export const CONTENT_COLUMN = {
   maxWidth: 640,
   alignSelf: 'center',
 } as const satisfies ViewStyle;
+
+/** Removes a view from the layout and from screen readers, but keeps it mounted. */
+export const HIDDEN = { display: 'none' } as const satisfies ViewStyle;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ThemeColorsProvider } from './components/ui';
 import { routeContext } from './routeContext';
 import { ServicesContext, type Services } from './services/services';
 import { useAppQueryClient } from './useAppQueryClient';
@@ -18,7 +19,9 @@ export function AppRoot({ services }: { services: Services }): ReactElement {
       <QueryClientProvider client={queryClient}>
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <ExpoRoot context={routeContext} />
+            <ThemeColorsProvider>
+              <ExpoRoot context={routeContext} />
+            </ThemeColorsProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

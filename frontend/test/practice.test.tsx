@@ -157,6 +157,18 @@ it('continues at the first unanswered task after the app is killed', async () =>
   expect(await screen.findByRole('progressbar', { name: 'Task 2 of 3' })).toBeVisible();
 });
 
+it('rates the checked answers after the app is killed', async () => {
+  const { device } = await openPractice(TYPED_TASK, 6);
+  for (let answerCount = 0; answerCount < 5; answerCount += 1) {
+    await checkAnswer('-4');
+    await pressButton('Next');
+  }
+
+  await device.launchApp();
+
+  expect(await screen.findByLabelText('Overall rating 100 of 100')).toBeVisible();
+});
+
 describe('after a failed write', () => {
   beforeEach(async () => {
     const { device } = await openPractice();

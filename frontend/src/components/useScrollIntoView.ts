@@ -21,7 +21,9 @@ export function useScrollIntoView(
   const showRange = useEffectEvent((range: ContentRange) => {
     const offset = getOffsetShowingRange(range, offsetRef.current, viewportSize);
     const isNear = Math.abs(offset - offsetRef.current) < viewportSize / 2;
-    scrollTo(offset, isNear && !isMotionReduced);
+    if (offset !== offsetRef.current) {
+      scrollTo(offset, isNear && !isMotionReduced);
+    }
   });
 
   useEffect(() => {

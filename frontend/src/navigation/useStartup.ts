@@ -7,23 +7,33 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import { loadParticipations } from '../features/participation/participationStore';
 import { preferencesStore } from '../features/preferences/preferencesStore';
 import { profileStore } from '../features/preferences/profileStore';
-import { loadSession } from '../features/session/sessionStore';
-import { useServices } from '../services/services';
+import { recomputeRatings } from '../features/rating/ratingQueries';
+import { getOwnerId, loadSession, sessionStore } from '../features/session/sessionStore';
+import { useServices, type Services } from '../services/services';
+
+async function loadApp({ database, tokenStore }: Services): Promise<null> {
+  await Promise.all([
+    loadAsync(FONT_ASSETS),
+    migrateDatabase(database),
+    preferencesStore.loadState(),
+    profileStore.loadState(),
+    loadSession(tokenStore),
+    loadParticipations(),
+  ]);
+  // Counts the answers of a practice that was killed. A full disk must not prevent the launch.
+  const ownerId = getOwnerId(sessionStore.getState());
+  await database
+    .runTransaction(transaction => recomputeRatings(transaction, ownerId))
+    .catch(() => undefined);
+  return null;
+}
 
 /** Returns true once the fonts and the stored state are loaded. Throws if loading fails. */
 export function useStartup(): boolean {
-  const { database, tokenStore } = useServices();
+  const services = useServices();
   const { isSuccess } = useQuery({
     queryKey: ['startup'],
-    queryFn: () =>
-      Promise.all([
-        loadAsync(FONT_ASSETS),
-        migrateDatabase(database),
-        preferencesStore.loadState(),
-        profileStore.loadState(),
-        loadSession(tokenStore),
-        loadParticipations(),
-      ]).finally(hide),
+    queryFn: () => loadApp(services).finally(hide),
     staleTime: 'static',
     throwOnError: true,
   });

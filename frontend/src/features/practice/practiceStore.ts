@@ -10,7 +10,7 @@ export interface Verdict {
 interface PracticeState {
   taskIndex: number;
   draftAnswer: string;
-  isSaving: boolean;
+  saveStatus: 'idle' | 'pending' | 'failed';
   /** Null until the current task's answer is stored. */
   verdict: Verdict | null;
   setDraftAnswer: (draftAnswer: string) => void;
@@ -24,7 +24,7 @@ export function createPracticeStore(initialTaskIndex: number): PracticeStore {
   return createStore<PracticeState>((set, get) => ({
     taskIndex: initialTaskIndex,
     draftAnswer: '',
-    isSaving: false,
+    saveStatus: 'idle',
     verdict: null,
     setDraftAnswer: draftAnswer => set({ draftAnswer }),
     showNextTask: () => {

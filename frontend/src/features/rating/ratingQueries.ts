@@ -11,7 +11,7 @@ export function listRatings(reader: SqlReader, ownerId: string): Promise<TopicRa
   );
 }
 
-/** Must run in every transaction that changes the owner's answers. */
+/** Must run after a change to the owner's answers, before a screen shows their rating. */
 export async function recomputeRatings(
   transaction: SqlTransaction,
   ownerId: string

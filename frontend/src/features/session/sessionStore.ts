@@ -59,6 +59,10 @@ export function useSession(): SessionState {
   return useStore(sessionStore);
 }
 
+export function getOwnerId({ account }: SessionState): string {
+  return account?.userId ?? LOCAL_OWNER_ID;
+}
+
 export function useOwnerId(): string {
-  return useStore(sessionStore, session => session.account?.userId ?? LOCAL_OWNER_ID);
+  return useStore(sessionStore, getOwnerId);
 }

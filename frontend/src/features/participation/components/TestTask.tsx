@@ -66,13 +66,7 @@ export function TestTask({
       </ScreenBody>
       <ScreenFooter>
         <SaveStatus participation={participation} />
-        <AnswerEntry
-          options={task.options}
-          key={taskId}
-          value={given}
-          onChange={saveAnswer}
-          onSubmit={showNext}
-        />
+        <AnswerEntry task={task} value={given} onChange={saveAnswer} onSubmit={showNext} />
         <Row gap="sm">
           <IconButton
             icon="arrow-left"

@@ -10,7 +10,9 @@ import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
 import { TaskHeader } from '../../task/components/TaskHeader';
 import type { UnfinishedPractice } from '../practiceQueries';
 import { createPracticeStore } from '../practiceStore';
-import { PracticeTask } from './PracticeTask';
+import { AnswerFooter } from './AnswerFooter';
+import { FeedbackPanel } from './FeedbackPanel';
+import { PracticeBody } from './PracticeBody';
 
 function describeQuitting(answerCount: number, taskCount: number): string {
   if (answerCount === 0) {
@@ -23,7 +25,8 @@ export function PracticeAttempt({ practice }: { practice: UnfinishedPractice }):
   const { attempt, tasks } = practice;
   const [store] = useState(() => createPracticeStore(practice.answerCount));
   const taskIndex = useStore(store, state => state.taskIndex);
-  const answerCount = useStore(store, state => state.taskIndex + (state.verdict ? 1 : 0));
+  const verdict = useStore(store, state => state.verdict);
+  const answerCount = taskIndex + (verdict ? 1 : 0);
   const [isQuitDialogOpen, setIsQuitDialogOpen] = useState(false);
   const quitMutation = useHistoryMutation(abandonPractice);
   const hasQuit = quitMutation.isSuccess;
@@ -61,12 +64,14 @@ export function PracticeAttempt({ practice }: { practice: UnfinishedPractice }):
         closeLabel="Quit practice"
         onClose={isFinished ? leaveScreen : openQuitDialog}
       />
-      {task && (
-        <PracticeTask
-          key={taskIndex}
-          store={store}
-          attempt={attempt}
-          task={task}
+      <PracticeBody store={store} tasks={tasks} />
+      {task && <AnswerFooter store={store} attempt={attempt} task={task} />}
+      {task && verdict && (
+        <FeedbackPanel
+          verdict={verdict}
+          expected={task.expected}
+          isGivenShown={!task.options}
+          onStepThrough={() => router.navigate(`/attempts/${attempt.id}/${taskIndex}`)}
           onNext={isFinished ? leaveScreen : store.getState().showNextTask}
         />
       )}

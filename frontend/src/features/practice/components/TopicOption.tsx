@@ -1,6 +1,6 @@
 import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
@@ -19,11 +19,11 @@ interface TopicOptionProps {
   topic: TopicId;
   score: number | null;
   isSelected: boolean;
-  onToggle: () => void;
+  onToggle: (topic: TopicId) => void;
 }
 
 /** A topic's checkbox row. Its icon is a separate button, which opens the topic's primer. */
-export function TopicOption({
+export const TopicOption = memo(function TopicOption({
   topic,
   score,
   isSelected,
@@ -52,12 +52,12 @@ export function TopicOption({
         leading={null}
         trailing={<CheckboxIndicator isChecked={isSelected} />}
         hasChevron={false}
-        onPress={onToggle}
+        onPress={() => onToggle(topic)}
         style={styles.checkboxRow}
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   primerButton: {

@@ -1,7 +1,8 @@
 import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/engine';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useStore } from 'zustand';
 
 import { useServices } from '../../../services/services';
 import type { Attempt } from '../../attempts/attempt';
@@ -11,20 +12,20 @@ import { recordPracticeAnswer } from '../practiceQueries';
 import type { PracticeStore, Verdict } from '../practiceStore';
 import { useForegroundStopwatch } from './useForegroundStopwatch';
 
-interface AnswerChecker {
-  /** An empty `given` skips the task. The verdict appears only once the answer is stored. */
-  checkAnswer: (given: string) => void;
-  isError: boolean;
-}
-
+/**
+ * Returns the function that checks an answer, or skips the task when `given` is empty. The verdict
+ * appears only once the answer is stored.
+ */
 export function useCheckAnswer(
   store: PracticeStore,
   attempt: Attempt,
   task: GeneratedTask
-): AnswerChecker {
+): (given: string) => void {
   const { database } = useServices();
   const queryClient = useQueryClient();
-  const getElapsedMs = useForegroundStopwatch();
+  const taskIndex = useStore(store, state => state.taskIndex);
+  const isLastTask = taskIndex === attempt.taskCount - 1;
+  const getElapsedMs = useForegroundStopwatch(taskIndex);
 
   async function saveAnswer(given: string): Promise<Verdict> {
     const correct = isAnswerCorrect(task, given);
@@ -33,42 +34,37 @@ export function useCheckAnswer(
       await recordPracticeAnswer(transaction, attempt, {
         id: randomUUID(),
         task,
-        taskIndex: store.getState().taskIndex,
+        taskIndex,
         given,
         correct,
         misconceptionId: diagnosis?.misconceptionId ?? null,
         ms: getElapsedMs(),
         recordedAt: new Date().toISOString(),
       });
-      await recomputeRatings(transaction, attempt.ownerId);
+      // No rating is on screen before the attempt ends. Quitting and launching recompute it too.
+      if (isLastTask) {
+        await recomputeRatings(transaction, attempt.ownerId);
+      }
     });
     return { given, correct, diagnosis };
   }
 
   function showVerdict(verdict: Verdict): void {
-    store.setState({ verdict });
+    store.setState({ verdict, saveStatus: 'idle' });
     void notificationAsync(
       verdict.correct ? NotificationFeedbackType.Success : NotificationFeedbackType.Error
     );
-    if (store.getState().taskIndex === attempt.taskCount - 1) {
+    if (isLastTask) {
       void invalidateHistory(queryClient);
     }
   }
 
-  const { mutate, isError } = useMutation({
-    mutationFn: saveAnswer,
-    onSuccess: showVerdict,
-    onSettled: () => store.setState({ isSaving: false }),
-  });
-
-  function checkAnswer(given: string): void {
+  return function checkAnswer(given) {
     // The store changes synchronously, so a second tap before the next render is ignored too.
-    const { isSaving, verdict } = store.getState();
-    if (!isSaving && verdict === null) {
-      store.setState({ isSaving: true });
-      mutate(given.trim());
+    const { saveStatus, verdict } = store.getState();
+    if (saveStatus !== 'pending' && verdict === null) {
+      store.setState({ saveStatus: 'pending' });
+      saveAnswer(given.trim()).then(showVerdict, () => store.setState({ saveStatus: 'failed' }));
     }
-  }
-
-  return { checkAnswer, isError };
+  };
 }

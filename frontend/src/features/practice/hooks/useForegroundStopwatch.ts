@@ -11,12 +11,12 @@ function getElapsedMs({ accumulatedMs, resumedAtMs }: Stopwatch): number {
   return accumulatedMs + (resumedAtMs === null ? 0 : performance.now() - resumedAtMs);
 }
 
-/** Returns a function that gives the foreground time, in milliseconds, since mounting. */
-export function useForegroundStopwatch(): () => number {
+/** Returns a getter for the foreground time, in milliseconds, since `resetKey` changed. */
+export function useForegroundStopwatch(resetKey: number): () => number {
   const stopwatch = useRef<Stopwatch>({ accumulatedMs: 0, resumedAtMs: null });
 
   useEffect(() => {
-    stopwatch.current.resumedAtMs = performance.now();
+    stopwatch.current = { accumulatedMs: 0, resumedAtMs: performance.now() };
     const subscription = AppState.addEventListener('change', state => {
       stopwatch.current = {
         accumulatedMs: getElapsedMs(stopwatch.current),
@@ -24,7 +24,7 @@ export function useForegroundStopwatch(): () => number {
       };
     });
     return () => subscription.remove();
-  }, []);
+  }, [resetKey]);
 
   return () => Math.round(getElapsedMs(stopwatch.current));
 }

@@ -1,5 +1,6 @@
-import { TOPIC_IDS } from '@dry-run/engine';
+import { TOPIC_IDS, type TopicId } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   Fact,
@@ -35,6 +36,10 @@ export function TopicPickerScreen(): ReactElement {
     savePreferences.mutate({ practiceOptions });
   }
 
+  const toggleTopic = useLatestCallback((topic: TopicId) =>
+    changeOptions({ topics: toggleSelection(options.topics, topic, TOPIC_IDS) })
+  );
+
   return (
     <Screen>
       <ScreenHeader title="Practice" trailing={<LanguagesButton tone="accent" />} />
@@ -54,9 +59,7 @@ export function TopicPickerScreen(): ReactElement {
                   topic={topic}
                   score={getTopicScore(ratings, topic)}
                   isSelected={options.topics.includes(topic)}
-                  onToggle={() =>
-                    changeOptions({ topics: toggleSelection(options.topics, topic, TOPIC_IDS) })
-                  }
+                  onToggle={toggleTopic}
                 />
               ))}
             </ListGroup>

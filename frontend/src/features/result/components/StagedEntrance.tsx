@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -17,6 +17,8 @@ export function StagedEntrance({
   stageIndex,
   children,
 }: PropsWithChildren<{ stageIndex: number }>): ReactElement {
+  // A later stage renders after the first has been painted.
+  const isRendered = useDeferredValue(true, stageIndex === 0);
   const progress = useSharedValue(0);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -27,7 +29,9 @@ export function StagedEntrance({
     progress.set(withDelay(stageIndex * STAGE_DELAY_MS, withTiming(1)));
   }, [progress, stageIndex]);
 
-  return <Animated.View style={[styles.stage, entranceStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.stage, entranceStyle]}>{isRendered && children}</Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,17 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { MAX_ANSWER_LENGTH, type StudentTask } from '@dry-run/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import { HIDDEN } from '../../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
-import { Text } from '../../../components/ui';
+import { Column, FieldError, Text } from '../../../components/ui';
 import { getOptionLetter } from '../optionLetters';
-import { TypedAnswerInput } from './TypedAnswerInput';
+import { AnswerField } from './AnswerField';
+import { AnswerKeypad } from './AnswerKeypad';
 
-interface AnswerEntryProps extends ComponentProps<typeof TypedAnswerInput> {
-  options: readonly string[] | undefined;
-}
-
-/** The answer's part of the footer. For options, which may be out of view, it names the choice. */
-export function AnswerEntry({ options, ...inputProps }: AnswerEntryProps): ReactElement {
-  if (options === undefined) {
-    return <TypedAnswerInput {...inputProps} />;
-  }
-  const optionIndex = options.indexOf(inputProps.value);
+/** Names the selected option, because the options can be scrolled out of view. */
+function SelectionHint({ optionIndex }: { optionIndex: number }): ReactElement {
   return (
     <Text
       variant="caption"
@@ -26,5 +23,48 @@ export function AnswerEntry({ options, ...inputProps }: AnswerEntryProps): React
         ? 'Pick an option under the program'
         : `You picked option ${getOptionLetter(optionIndex)}`}
     </Text>
+  );
+}
+
+interface AnswerEntryProps {
+  /** Null between tasks, which closes the field and the system keyboard. */
+  task: StudentTask | null;
+  value: string;
+  onChange: (value: string) => void;
+  /** Called by the system keyboard's return key. */
+  onSubmit: () => void;
+}
+
+/** The answer's part of the footer. It keeps the keypad mounted from one task to the next. */
+export function AnswerEntry({ task, value, onChange, onSubmit }: AnswerEntryProps): ReactElement {
+  const [systemKeyboardTaskId, setSystemKeyboardTaskId] = useState<string | null>(null);
+  const isTyped = task !== null && task.options === undefined;
+  const isKeypadShown = isTyped && task.id !== systemKeyboardTaskId;
+  const appendCharacter = useLatestCallback((character: string) =>
+    onChange((value + character).slice(0, MAX_ANSWER_LENGTH))
+  );
+  const deleteCharacter = useLatestCallback(() =>
+    onChange(Array.from(value).slice(0, -1).join(''))
+  );
+  return (
+    <Column gap="sm">
+      {task?.options && <SelectionHint optionIndex={task.options.indexOf(value)} />}
+      {isTyped && (
+        <AnswerField
+          key={task.id}
+          value={value}
+          isKeypadShown={isKeypadShown}
+          onChange={onChange}
+          onSubmit={onSubmit}
+          onToggleKeypad={() => setSystemKeyboardTaskId(isKeypadShown ? task.id : null)}
+        />
+      )}
+      {value.length >= MAX_ANSWER_LENGTH && (
+        <FieldError message={`An answer can have up to ${MAX_ANSWER_LENGTH} characters`} />
+      )}
+      <View style={!isKeypadShown && HIDDEN}>
+        <AnswerKeypad onCharacter={appendCharacter} onBackspace={deleteCharacter} />
+      </View>
+    </Column>
   );
 }

@@ -8,16 +8,15 @@ import { FONTS } from '../../../../constants/typography';
 import { Text, useThemeColors } from '../../../components/ui';
 import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
 import { describeLine } from '../describeLine';
-import { tokenizeLine, type TokenKind } from '../tokenizeLine';
+import { tokenizeLine, type Token, type TokenKind } from '../tokenizeLine';
 
-const TOKEN_COLORS: Record<TokenKind, ColorName> = {
+/** A token without a colour is plain text, which needs no element of its own. */
+const TOKEN_COLORS: Partial<Record<TokenKind, ColorName>> = {
   keyword: 'syntaxKeyword',
   number: 'syntaxNumber',
   string: 'syntaxString',
   function: 'syntaxFunction',
   identifier: 'syntaxIdentifier',
-  symbol: 'text',
-  whitespace: 'text',
 };
 
 interface CodeLineProps {
@@ -37,6 +36,22 @@ export const CodeLine = memo(function CodeLine({
 }: CodeLineProps): ReactElement {
   const colors = useThemeColors();
   const { fontScale } = useWindowDimensions();
+
+  function renderToken({ kind, text }: Token, index: number): ReactElement | string {
+    const color = TOKEN_COLORS[kind];
+    if (color === undefined) {
+      return text;
+    }
+    return (
+      <NativeText
+        key={index}
+        style={[{ color: colors[color] }, kind === 'keyword' && styles.keyword]}
+      >
+        {text}
+      </NativeText>
+    );
+  }
+
   return (
     <View
       accessible
@@ -49,14 +64,7 @@ export const CodeLine = memo(function CodeLine({
       ]}
     >
       <Text font="code" style={{ fontSize, lineHeight: getCodeLineHeight(fontSize) }}>
-        {tokenizeLine(line, lang).map(({ kind, text }, index) => (
-          <NativeText
-            key={index}
-            style={[{ color: colors[TOKEN_COLORS[kind]] }, kind === 'keyword' && styles.keyword]}
-          >
-            {text}
-          </NativeText>
-        ))}
+        {tokenizeLine(line, lang).map(renderToken)}
       </Text>
     </View>
   );
