@@ -21,8 +21,9 @@ export async function startServerProcess(databaseUrl: string, smtpUrl: string) {
     },
   });
   const exit = once(child, 'exit');
+  const logReader = createInterface(child.stdout);
   const url = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).on('line', line => {
+    logReader.on('line', line => {
       const address = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) {
         resolve(address);
@@ -30,6 +31,9 @@ export async function startServerProcess(databaseUrl: string, smtpUrl: string) {
     });
     child.once('exit', exitCode => reject(new Error(`The server exited with code ${exitCode}`)));
   });
+  // The rest of the log is discarded unparsed. A full pipe would block the server.
+  logReader.close();
+  child.stdout.resume();
 
   return {
     url,
