@@ -16,6 +16,7 @@ import { healthRoutes } from './routes/healthRoutes';
 import { participationRoutes } from './routes/participationRoutes';
 import { ratingRoutes } from './routes/ratingRoutes';
 import { testRoutes } from './routes/testRoutes';
+import { createDiagnosisService } from './services/diagnosisService';
 
 const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 
@@ -46,13 +47,17 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const database = connectDatabase(options.databaseUrl, error => {
     app.log.warn({ err: error }, 'database connection lost');
   });
-  const context = { database, engineJobs, mailer, authSecret };
+  const diagnosisService = createDiagnosisService(database, engineJobs, error => {
+    app.log.error({ err: error }, 'diagnosis failed');
+  });
+  const context = { database, engineJobs, diagnosisService, mailer, authSecret };
   app.addHook('preClose', async () => {
     // A connection that is busy now would otherwise delay the exit by the keep-alive timeout.
     app.server.keepAliveTimeout = 1;
   });
   app.addHook('onClose', async () => {
     mailer.close();
+    await diagnosisService.close();
     await database.$client.end();
   });
   app.addHook('onRequest', async (_request, reply) => {

@@ -101,6 +101,19 @@ it('keeps every one of 20 simultaneous saves', async () => {
   expect((await student.getParticipation()).answers).toEqual(correctAnswers);
 });
 
+it('keeps apart the simultaneous saves of students in different tests', async () => {
+  const tests = [await publishTest(), await publishTest()];
+  const students = await Promise.all(
+    Array.from({ length: 10 }, (_, index) => joinStudent(tests[index % 2].test.id))
+  );
+  const answerLists = students.map((_, index) => [{ taskId: 'task-1', given: `${index}` }]);
+
+  await Promise.all(students.map((student, index) => student.saveAnswers(answerLists[index])));
+
+  const participations = await Promise.all(students.map(student => student.getParticipation()));
+  expect(participations.map(participation => participation.answers)).toEqual(answerLists);
+});
+
 it('gives a code five tries among 20 simultaneous ones', async () => {
   const { email, code } = await requestCode();
 

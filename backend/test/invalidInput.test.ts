@@ -93,3 +93,14 @@ it.each([
 ])('names the malformed %s in a URL', async (field, route) => {
   expectFieldError(await sendRequest(route, { token }), field);
 });
+
+it('saves answers under a test ID in upper case', async () => {
+  const { test, student } = await startParticipation();
+
+  const response = await sendRequest(`PUT /tests/${test.id.toUpperCase()}/participation/answers`, {
+    token: student.token,
+    body: { answers: ANSWERS },
+  });
+
+  expect(response.statusCode).toBe(200);
+});

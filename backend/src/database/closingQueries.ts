@@ -6,7 +6,6 @@ import { columnsWithTasks, type ParticipationKey } from './participationQueries'
 import { participations } from './tables';
 
 const IS_UNGRADED = and(isNull(participations.submission), ne(participations.savedAnswers, {}));
-const IS_UNDIAGNOSED = eq(participations.isDiagnosisPending, true);
 
 /** Lists the participants who have saved answers but no submission. */
 export function listUngradedKeys(
@@ -45,24 +44,4 @@ export async function storeUndiagnosedSubmissions(
     .set({ submission: sql`graded.value`, isDiagnosisPending: true })
     .from(sql`jsonb_array_elements(${JSON.stringify(submissions)}::jsonb) AS graded`)
     .where(eq(participations.id, sql`(graded.value ->> 'id')::uuid`));
-}
-
-export async function findUndiagnosedParticipation(
-  executor: Executor,
-  testId: string
-): Promise<WithTasks<ParticipationRecord> | undefined> {
-  const [row] = await executor
-    .select(columnsWithTasks)
-    .from(participations)
-    .where(and(eq(participations.testId, testId), IS_UNDIAGNOSED))
-    .limit(1);
-  return row;
-}
-
-/** Has no effect if the student's own submission has replaced the grade in the meantime. */
-export async function storeDiagnosis(executor: Executor, submission: Submission): Promise<void> {
-  await executor
-    .update(participations)
-    .set({ submission, isDiagnosisPending: false })
-    .where(and(eq(participations.id, submission.id), IS_UNDIAGNOSED));
 }

@@ -3,11 +3,11 @@ import type {
   ParticipationOutcome,
   ParticipationRecord,
   Submission,
-  TestRecord,
   WithTasks,
 } from '@dry-run/domain';
 import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 
+import { defineBatchedQuery } from './batchedQuery';
 import type { Executor } from './connection';
 import { definePreparedQuery } from './preparedQuery';
 import { participations, tests } from './tables';
@@ -24,12 +24,18 @@ const HAS_KEY = and(
   eq(participations.userId, sql.placeholder('userId'))
 );
 
-const selectWithTest = definePreparedQuery('select_test_and_participation', executor =>
+const selectWithTest = definePreparedQuery('select_tests_and_participations', executor =>
   executor
     .select({ test: testRecordColumns, participation: recordColumns })
     .from(tests)
-    .leftJoin(participations, HAS_KEY)
-    .where(eq(tests.id, sql.placeholder('testId')))
+    .leftJoin(
+      participations,
+      and(
+        eq(participations.testId, tests.id),
+        eq(participations.userId, sql`ANY(${sql.placeholder('userIds')})`)
+      )
+    )
+    .where(eq(tests.id, sql`ANY(${sql.placeholder('testIds')})`))
 );
 const selectWithTasks = definePreparedQuery('select_participation', executor =>
   executor.select(columnsWithTasks).from(participations).where(HAS_KEY)
@@ -58,21 +64,45 @@ const updateSavedAnswers = definePreparedQuery('update_saved_answers', executor 
       )
     )
 );
+const updateSubmission = definePreparedQuery('update_submission', executor =>
+  executor
+    .update(participations)
+    .set({ submission: sql`${sql.placeholder('submission')}`, isDiagnosisPending: true })
+    .where(HAS_KEY)
+);
+const insertRow = definePreparedQuery('insert_participation', executor =>
+  executor.insert(participations).values({
+    id: sql.placeholder('id'),
+    testId: sql.placeholder('testId'),
+    userId: sql.placeholder('userId'),
+    displayName: sql.placeholder('displayName'),
+    startedAt: sql.placeholder('startedAt'),
+    tasks: sql.placeholder('tasks'),
+    savedAnswers: sql.placeholder('savedAnswers'),
+    savedRevision: sql.placeholder('savedRevision'),
+  })
+);
 
 export async function insertParticipation(
   executor: Executor,
-  participation: ParticipationWithTasks
+  participation: Omit<ParticipationWithTasks, 'submission'>
 ): Promise<void> {
-  await executor.insert(participations).values(participation);
+  await insertRow(executor).execute(participation);
 }
 
-export async function findTestAndParticipation(
-  executor: Executor,
-  key: ParticipationKey
-): Promise<{ test?: TestRecord; participation?: ParticipationRecord | null }> {
-  const [row] = await selectWithTest(executor).execute(key);
-  return row ?? {};
-}
+export const findTestAndParticipation = defineBatchedQuery(
+  (database, keys: readonly ParticipationKey[]) =>
+    selectWithTest(database).execute({
+      testIds: keys.map(key => key.testId),
+      userIds: keys.map(key => key.userId),
+    }),
+  (rows, { testId, userId }) => {
+    // PostgreSQL accepts a UUID in either case and returns it in lower case.
+    const testRows = rows.filter(row => row.test.id === testId.toLowerCase());
+    const userRow = testRows.find(row => row.participation?.userId === userId);
+    return { test: testRows[0]?.test, participation: userRow?.participation };
+  }
+);
 
 export async function findParticipationWithTasks(
   executor: Executor,
@@ -150,12 +180,10 @@ export async function mergeSavedAnswers(
   return result.rowCount === 1;
 }
 
-export async function storeSubmission(
+export async function storeUndiagnosedSubmission(
   transaction: Executor,
   submission: Submission
 ): Promise<void> {
-  await transaction
-    .update(participations)
-    .set({ submission, isDiagnosisPending: false })
-    .where(eq(participations.id, submission.id));
+  const { testId, userId } = submission;
+  await updateSubmission(transaction).execute({ testId, userId, submission });
 }

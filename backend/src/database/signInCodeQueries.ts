@@ -2,9 +2,30 @@ import { eq, lte, sql } from 'drizzle-orm';
 import assert from 'node:assert';
 
 import type { Executor } from './connection';
+import { definePreparedQuery } from './preparedQuery';
 import { signInCodes } from './tables';
 
 type SignInCodeRow = typeof signInCodes.$inferSelect;
+
+const selectCodes = definePreparedQuery('select_sign_in_codes', executor =>
+  executor
+    .select()
+    .from(signInCodes)
+    .where(eq(signInCodes.emailHash, sql.placeholder('emailHash')))
+    .orderBy(signInCodes.id)
+);
+const insertRow = definePreparedQuery('insert_sign_in_code', executor =>
+  executor
+    .insert(signInCodes)
+    .values({
+      emailHash: sql.placeholder('emailHash'),
+      requestedAt: sql.placeholder('requestedAt'),
+    })
+    .returning({ id: signInCodes.id })
+);
+const deleteOld = definePreparedQuery('delete_old_sign_in_codes', executor =>
+  executor.delete(signInCodes).where(lte(signInCodes.requestedAt, sql.placeholder('cutoff')))
+);
 
 /** Returns an address's codes, oldest first. The lock is advisory because there may be no row. */
 export async function lockSignInCodes(
@@ -12,11 +33,7 @@ export async function lockSignInCodes(
   emailHash: string
 ): Promise<SignInCodeRow[]> {
   await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${emailHash}))`);
-  return transaction
-    .select()
-    .from(signInCodes)
-    .where(eq(signInCodes.emailHash, emailHash))
-    .orderBy(signInCodes.id);
+  return selectCodes(transaction).execute({ emailHash });
 }
 
 export async function insertSignInCode(
@@ -24,10 +41,7 @@ export async function insertSignInCode(
   emailHash: string,
   requestedAt: Date
 ): Promise<number> {
-  const [row] = await executor
-    .insert(signInCodes)
-    .values({ emailHash, requestedAt })
-    .returning({ id: signInCodes.id });
+  const [row] = await insertRow(executor).execute({ emailHash, requestedAt });
   assert(row, 'The insert of a sign-in code returned no row');
   return row.id;
 }
@@ -45,5 +59,5 @@ export async function deleteSignInCode(executor: Executor, codeId: number): Prom
 }
 
 export async function deleteSignInCodesUpTo(executor: Executor, cutoff: Date): Promise<void> {
-  await executor.delete(signInCodes).where(lte(signInCodes.requestedAt, cutoff));
+  await deleteOld(executor).execute({ cutoff });
 }

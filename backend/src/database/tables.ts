@@ -78,7 +78,7 @@ export const participations = pgTable('participations', {
   savedAnswers: jsonb('saved_answers').$type<AnswersByTaskId>().notNull(),
   savedRevision: integer('saved_revision').notNull(),
   submission: jsonb('submission').$type<Submission>(),
-  /** True while a submission that was graded at closing lacks its `misconceptionId` values. */
+  /** True while `submission` lacks its `misconceptionId` values. */
   isDiagnosisPending: boolean('is_diagnosis_pending').notNull().default(false),
   /** PostgreSQL generates it from `submission`. */
   score: integer('score'),

@@ -22,6 +22,9 @@ const selectWithTasks = definePreparedQuery('select_test_with_tasks', executor =
     .where(HAS_TEST_ID)
 );
 const selectForUpdate = definePreparedQuery('lock_test', executor =>
+  executor.select(testRecordColumns).from(tests).where(HAS_TEST_ID).for('no key update')
+);
+const selectWithTasksForUpdate = definePreparedQuery('lock_test_with_tasks', executor =>
   executor.select(columnsWithTasks).from(tests).where(HAS_TEST_ID).for('no key update')
 );
 const selectByJoinCode = definePreparedQuery('select_test_by_join_code', executor =>
@@ -68,8 +71,16 @@ export async function findTestByJoinCode(
 export async function lockTest(
   transaction: Executor,
   testId: string
-): Promise<WithTasks<TestRecord> | undefined> {
+): Promise<TestRecord | undefined> {
   const [test] = await selectForUpdate(transaction).execute({ testId });
+  return test;
+}
+
+export async function lockTestWithTasks(
+  transaction: Executor,
+  testId: string
+): Promise<WithTasks<TestRecord> | undefined> {
+  const [test] = await selectWithTasksForUpdate(transaction).execute({ testId });
   return test;
 }
 

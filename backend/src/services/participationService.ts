@@ -54,18 +54,19 @@ export async function saveAnswers(
 }
 
 export async function submitTest(
-  { database, engineJobs }: ServiceContext,
+  { database, diagnosisService }: ServiceContext,
   { userId, now }: Caller,
   testId: string,
   request: domain.SubmissionRequest
 ): Promise<domain.SubmissionReceipt> {
   const test = await getPublishedTest(database, testId);
-  return runTransaction(database, async transaction => {
-    const participation = await queries.lockParticipation(transaction, { testId, userId });
-    domain.assertJoined(participation);
-    const submission = domain.acceptSubmission(test, participation, request, now);
-    const job = { submission, tasks: participation.tasks };
-    await queries.storeSubmission(transaction, await engineJobs.diagnoseSubmission(job));
-    return domain.toSubmissionReceipt(test, { ...participation, submission }, now);
+  const participation = await runTransaction(database, async transaction => {
+    const stored = await queries.lockParticipation(transaction, { testId, userId });
+    domain.assertJoined(stored);
+    const submission = domain.acceptSubmission(test, stored, request, now);
+    await queries.storeUndiagnosedSubmission(transaction, submission);
+    return { ...stored, submission };
   });
+  diagnosisService.enqueueSubmission(participation.submission.id);
+  return domain.toSubmissionReceipt(test, participation, now);
 }

@@ -1,6 +1,5 @@
 import {
   assertOwnedTest,
-  isTestClosed,
   toSubmissionDetail,
   toTestResults,
   type Caller,
@@ -8,11 +7,29 @@ import {
   type TestResults,
 } from '@dry-run/domain';
 
+import { listUndiagnosedIds } from '../database/diagnosisQueries';
 import { findParticipationById, listParticipations } from '../database/participationQueries';
 import { findTest, findTestWithTasks } from '../database/testQueries';
 import { gradeClosedTests } from './closingService';
-import { diagnosePendingSubmissions } from './diagnosisService';
 import type { ServiceContext } from './serviceContext';
+
+const MAX_AWAITED_DIAGNOSIS_COUNT = 3;
+
+/** Returns true if none stays pending. More than MAX_AWAITED_DIAGNOSIS_COUNT are only enqueued. */
+async function diagnosePendingSubmissions(
+  { database, diagnosisService }: ServiceContext,
+  testId: string
+): Promise<boolean> {
+  const submissionIds = await listUndiagnosedIds(database, testId);
+  if (submissionIds.length > MAX_AWAITED_DIAGNOSIS_COUNT) {
+    submissionIds.forEach(submissionId => diagnosisService.enqueueSubmission(submissionId));
+    return false;
+  }
+  const outcomes = await Promise.all(
+    submissionIds.map(submissionId => diagnosisService.diagnoseSubmission(submissionId))
+  );
+  return outcomes.every(isDiagnosed => isDiagnosed);
+}
 
 export async function getResults(
   context: ServiceContext,
@@ -23,18 +40,18 @@ export async function getResults(
   const test = await findTestWithTasks(database, testId);
   assertOwnedTest(test, userId);
   await gradeClosedTests(context, [test], now);
-  const isDiagnosed =
-    !isTestClosed(test, now) || (await diagnosePendingSubmissions(context, testId));
+  const isDiagnosed = await diagnosePendingSubmissions(context, testId);
   const results = toTestResults(test, await listParticipations(database, testId), now);
   return isDiagnosed ? results : { ...results, isDiagnosisPending: true };
 }
 
 export async function getSubmission(
-  { database }: ServiceContext,
+  { database, diagnosisService }: ServiceContext,
   caller: Caller,
   testId: string,
   submissionId: string
 ): Promise<SubmissionDetail> {
   assertOwnedTest(await findTest(database, testId), caller.userId);
+  await diagnosisService.diagnoseSubmission(submissionId);
   return toSubmissionDetail(await findParticipationById(database, testId, submissionId));
 }

@@ -48,7 +48,7 @@ export async function updateTest(
   update: domain.TestUpdate
 ): Promise<Test> {
   const test = await runTransaction(context.database, async transaction => {
-    const storedTest = await queries.lockTest(transaction, testId);
+    const storedTest = await queries.lockTestWithTasks(transaction, testId);
     domain.assertOwnedTest(storedTest, userId);
     const updatedTest = domain.applyTestUpdate(storedTest, update, now);
     await queries.updateTestRow(transaction, testId, updatedTest);
