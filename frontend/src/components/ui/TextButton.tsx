@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../../constants/colors';
 import { MIN_TOUCH_SIZE } from '../../../constants/layout';
+import { FIXED_BAR_FONT_SCALE } from '../../../constants/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,11 @@ export function TextButton({
 }: TextButtonProps): ReactElement {
   return (
     <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
-      <Text variant="label" color={isDisabled ? 'secondaryText' : color}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+        color={isDisabled ? 'secondaryText' : color}
+      >
         {label}
       </Text>
     </Touchable>

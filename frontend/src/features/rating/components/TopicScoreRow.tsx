@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { TOPIC_ICONS } from '../../../../constants/topicIcons';
+import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import {
   Column,
   IconTile,
@@ -26,7 +27,7 @@ export function TopicScoreRow({ topic, score, ...rowProps }: TopicScoreRowProps)
       leading={<IconTile icon={TOPIC_ICONS[topic]} />}
       title={TOPIC_NAMES[topic]}
       value={
-        <Text variant="label" font="bold">
+        <Text variant="label" font="bold" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
           {formatScore(score)}
         </Text>
       }
