@@ -4,6 +4,7 @@ import { hide } from 'expo-splash-screen';
 
 import { FONT_ASSETS } from '../../constants/fontAssets';
 import { migrateDatabase } from '../database/migrateDatabase';
+import { findUnfinishedPractice } from '../features/attempts/attemptQueries';
 import { loadParticipations } from '../features/participation/participationStore';
 import { preferencesStore } from '../features/preferences/preferencesStore';
 import { profileStore } from '../features/preferences/profileStore';
@@ -22,9 +23,11 @@ async function loadApp({ database, tokenStore }: Services): Promise<null> {
   ]);
   // Counts the answers of a practice that was killed. A full disk must not prevent the launch.
   const ownerId = getOwnerId(sessionStore.getState());
-  await database
-    .runTransaction(transaction => recomputeRatings(transaction, ownerId))
-    .catch(() => undefined);
+  if (await findUnfinishedPractice(database, ownerId)) {
+    await database
+      .runTransaction(transaction => recomputeRatings(transaction, ownerId))
+      .catch(() => undefined);
+  }
   return null;
 }
 
