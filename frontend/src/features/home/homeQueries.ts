@@ -3,13 +3,13 @@ import type { TopicRating } from '@dry-run/domain';
 import type { SqlReader } from '../../services/database';
 import { hasAttempts } from '../attempts/attemptQueries';
 import { listMistakenTemplateIds } from '../practice/mistakeQueries';
-import { loadUnfinishedPractice, type UnfinishedPractice } from '../practice/practiceQueries';
+import { findPracticeProgress, type PracticeProgress } from '../practice/practiceQueries';
 import { listRatings } from '../rating/ratingQueries';
 
 interface HomeSummary {
   ratings: TopicRating[];
   hasHistory: boolean;
-  unfinishedPractice: UnfinishedPractice | null;
+  unfinishedPractice: PracticeProgress | null;
   mistakenTemplateIds: string[];
 }
 
@@ -18,7 +18,7 @@ export async function loadHomeSummary(reader: SqlReader, ownerId: string): Promi
   return {
     ratings,
     hasHistory: ratings.length > 0 || (await hasAttempts(reader, ownerId)),
-    unfinishedPractice: await loadUnfinishedPractice(reader, ownerId),
+    unfinishedPractice: await findPracticeProgress(reader, ownerId),
     mistakenTemplateIds: await listMistakenTemplateIds(reader, ownerId),
   };
 }

@@ -9,11 +9,14 @@ import { insertTasks, listTasks } from '../attempts/taskQueries';
 
 type AttemptKey = Pick<Attempt, 'id' | 'ownerId'>;
 
-export interface UnfinishedPractice {
+export interface PracticeProgress {
   attempt: Attempt;
-  tasks: GeneratedTask[];
   /** Tasks are answered in order, so this is also the index of the next one. */
   answerCount: number;
+}
+
+export interface UnfinishedPractice extends PracticeProgress {
+  tasks: GeneratedTask[];
 }
 
 export async function startPractice(
@@ -37,19 +40,20 @@ export async function startPractice(
   await insertTasks(transaction, start.id, tasks);
 }
 
+export async function findPracticeProgress(
+  reader: SqlReader,
+  ownerId: string
+): Promise<PracticeProgress | null> {
+  const attempt = await findUnfinishedPractice(reader, ownerId);
+  return attempt && { attempt, answerCount: await countAnswers(reader, attempt.id) };
+}
+
 export async function loadUnfinishedPractice(
   reader: SqlReader,
   ownerId: string
 ): Promise<UnfinishedPractice | null> {
-  const attempt = await findUnfinishedPractice(reader, ownerId);
-  if (attempt === null) {
-    return null;
-  }
-  return {
-    attempt,
-    tasks: await listTasks(reader, attempt.id),
-    answerCount: await countAnswers(reader, attempt.id),
-  };
+  const progress = await findPracticeProgress(reader, ownerId);
+  return progress && { ...progress, tasks: await listTasks(reader, progress.attempt.id) };
 }
 
 /** Stores a task's first answer. The answer to the last task also finishes the attempt. */

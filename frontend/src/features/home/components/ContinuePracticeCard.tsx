@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Icon, ListGroup, ListRow, ProgressRing } from '../../../components/ui';
 import { formatAttemptTitle } from '../../attempts/formatAttemptTitle';
-import type { UnfinishedPractice } from '../../practice/practiceQueries';
+import type { PracticeProgress } from '../../practice/practiceQueries';
 
-export function ContinuePracticeCard({ attempt, answerCount }: UnfinishedPractice): ReactElement {
+export function ContinuePracticeCard({ attempt, answerCount }: PracticeProgress): ReactElement {
   return (
     <ListGroup>
       <ListRow
