@@ -10,7 +10,16 @@ import { preferencesStore } from '../features/preferences/preferencesStore';
 import { profileStore } from '../features/preferences/profileStore';
 import { recomputeRatings } from '../features/rating/ratingQueries';
 import { getOwnerId, loadSession, sessionStore } from '../features/session/sessionStore';
+import type { SqlTransaction } from '../services/database';
 import { useServices, type Services } from '../services/services';
+
+/** Counts the answers of a practice that was in progress when the app was killed. */
+async function rateInterruptedPractice(transaction: SqlTransaction): Promise<void> {
+  const ownerId = getOwnerId(sessionStore.getState());
+  if (await findUnfinishedPractice(transaction, ownerId)) {
+    await recomputeRatings(transaction, ownerId);
+  }
+}
 
 async function loadApp({ database, tokenStore }: Services): Promise<null> {
   await Promise.all([
@@ -21,13 +30,8 @@ async function loadApp({ database, tokenStore }: Services): Promise<null> {
     loadSession(tokenStore),
     loadParticipations(),
   ]);
-  // Counts the answers of a practice that was killed. A full disk must not prevent the launch.
-  const ownerId = getOwnerId(sessionStore.getState());
-  if (await findUnfinishedPractice(database, ownerId)) {
-    await database
-      .runTransaction(transaction => recomputeRatings(transaction, ownerId))
-      .catch(() => undefined);
-  }
+  // A storage failure here must not prevent the launch: each screen reports its own.
+  await database.runTransaction(rateInterruptedPractice).catch(() => undefined);
   return null;
 }
 
