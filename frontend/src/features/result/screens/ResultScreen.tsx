@@ -1,23 +1,26 @@
-import { isToday } from 'date-fns/isToday';
-import type { ReactElement } from 'react';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useState, type ReactElement } from 'react';
 
 import {
   BackButton,
-  Badge,
   EmptyState,
+  Fact,
   QueryContent,
   Screen,
   ScreenBody,
   ScreenHeader,
 } from '../../../components/ui';
+import { formatDateTime } from '../../../formatting/formatDateTime';
 import { StreakBadge } from '../../progress/components/StreakBadge';
 import { AttemptBreakdown } from '../components/AttemptBreakdown';
+import { PracticeStateBadge } from '../components/PracticeStateBadge';
 import { ResultFooter } from '../components/ResultFooter';
 import { ScoreCard } from '../components/ScoreCard';
 import { useAttemptResult } from '../hooks/useAttemptResult';
 import type { AttemptResult } from '../resultQueries';
 
 function ResultContent({ result }: { result: AttemptResult | null }): ReactElement {
+  const [openedAt] = useState(() => new Date());
   if (result === null) {
     return (
       <EmptyState
@@ -27,7 +30,8 @@ function ResultContent({ result }: { result: AttemptResult | null }): ReactEleme
       />
     );
   }
-  const { correctCount, taskCount, durationMs, state, finishedAt } = result.attempt;
+  const { correctCount, taskCount, durationMs, state, startedAt, finishedAt } = result.attempt;
+  const hasEndedToday = isSameDay(finishedAt ?? startedAt, openedAt);
   return (
     <>
       <ScoreCard
@@ -35,8 +39,12 @@ function ResultContent({ result }: { result: AttemptResult | null }): ReactEleme
         taskCount={taskCount}
         durationSec={durationMs / 1000}
       >
-        {state === 'abandoned' && <Badge label="Ended early" tone="neutral" />}
-        {finishedAt !== null && isToday(finishedAt) && <StreakBadge />}
+        {hasEndedToday ? (
+          <StreakBadge />
+        ) : (
+          <Fact icon="calendar" label={formatDateTime(startedAt)} />
+        )}
+        <PracticeStateBadge state={state} />
       </ScoreCard>
       <AttemptBreakdown {...result} />
     </>
