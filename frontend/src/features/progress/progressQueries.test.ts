@@ -71,21 +71,21 @@ describe('countStreakDays', () => {
 });
 
 describe('loadProgressReport', () => {
-  it('gives the rating at the end of each day', async () => {
+  it('returns the rating at the end of each day since the first rated one', async () => {
     await storePracticeOn(9);
     await storePracticeOn(11, { outcomes: ALL_WRONG });
 
-    const { dailyScores } = await loadProgressReport(database, 'local', NOW);
+    const { ratingTrend } = await loadProgressReport(database, 'local', NOW);
 
-    expect(dailyScores.slice(-4).map(day => day.score)).toEqual([null, 100, 100, 50]);
+    expect(ratingTrend.scores).toEqual([100, 100, 50]);
   });
 
   it('starts from the rating that answers before the 30 days give', async () => {
     await storePractice(database, { startedAt: new Date(2025, 0, 1) });
 
-    const { dailyScores } = await loadProgressReport(database, 'local', NOW);
+    const { ratingTrend } = await loadProgressReport(database, 'local', NOW);
 
-    expect(dailyScores.map(day => day.score)).toEqual(Array(30).fill(100));
+    expect(ratingTrend.scores).toEqual(Array(30).fill(100));
   });
 
   it('sums only the answers since Monday', async () => {

@@ -1,6 +1,7 @@
 import { calculateOverallScore } from '@dry-run/domain';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subDays } from 'date-fns/subDays';
 
@@ -13,10 +14,11 @@ export const TREND_DAY_COUNT = 30;
 const RECENT_MISTAKE_COUNT = 100;
 const FREQUENT_MISTAKE_COUNT = 3;
 
-export interface DailyScore {
-  date: Date;
-  /** The overall rating at the end of the day; null while no topic is rated. */
-  score: number | null;
+export interface RatingTrend {
+  /** The start of the first of the TREND_DAY_COUNT days. */
+  startsAt: string;
+  /** The overall rating at the end of each day, from the first rated day to today. */
+  scores: number[];
 }
 
 export interface WeekTotals {
@@ -47,18 +49,18 @@ export async function countStreakDays(
   return row?.dayCount ?? 0;
 }
 
-async function listDailyScores(
+async function loadRatingTrend(
   reader: SqlReader,
   ownerId: string,
   now: Date
-): Promise<DailyScore[]> {
-  const dates = eachDayOfInterval({ start: subDays(now, TREND_DAY_COUNT - 1), end: now });
-  const cutoffs = dates.map(date => endOfDay(date).toISOString());
+): Promise<RatingTrend> {
+  const start = startOfDay(subDays(now, TREND_DAY_COUNT - 1));
+  const cutoffs = eachDayOfInterval({ start, end: now }).map(date => endOfDay(date).toISOString());
   const timeline = await listRatingsAt(reader, ownerId, cutoffs);
-  return dates.map((date, index) => ({
-    date,
-    score: calculateOverallScore(timeline[index] ?? []),
-  }));
+  return {
+    startsAt: start.toISOString(),
+    scores: timeline.map(calculateOverallScore).filter(score => score !== null),
+  };
 }
 
 /** Sums the answers since Monday. */
@@ -81,8 +83,8 @@ function listFrequentMistakes(reader: SqlReader, ownerId: string): Promise<Mista
   );
 }
 
-interface ProgressReport {
-  dailyScores: DailyScore[];
+export interface ProgressReport {
+  ratingTrend: RatingTrend;
   weekTotals: WeekTotals;
   frequentMistakes: MistakeFrequency[];
 }
@@ -93,7 +95,7 @@ export async function loadProgressReport(
   now: Date
 ): Promise<ProgressReport> {
   return {
-    dailyScores: await listDailyScores(reader, ownerId, now),
+    ratingTrend: await loadRatingTrend(reader, ownerId, now),
     weekTotals: await sumWeekTotals(reader, ownerId, now),
     frequentMistakes: await listFrequentMistakes(reader, ownerId),
   };

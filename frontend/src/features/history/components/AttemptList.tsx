@@ -5,34 +5,31 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../../../../constants/layout';
 import { ListCell, SectionHeader } from '../../../components/ui';
 import type { Attempt } from '../../attempts/attempt';
-import { ProgressOverview } from '../../progress/components/ProgressOverview';
-import type { HistoryRow } from '../historyRows';
+import type { HistoryRow } from '../historyQueries';
 import { AttemptRow } from './AttemptRow';
 import { DeleteAttemptDialog } from './DeleteAttemptDialog';
 
 interface AttemptListProps {
+  header: ReactElement;
   rows: readonly HistoryRow[];
   onEndReached: () => void;
 }
 
-export function AttemptList({ rows, onEndReached }: AttemptListProps): ReactElement {
+export function AttemptList({ header, rows, onEndReached }: AttemptListProps): ReactElement {
   const [attemptToDelete, setAttemptToDelete] = useState<Attempt | null>(null);
 
-  function renderRow({ attempt, dayHeading, isLastOfDay }: HistoryRow): ReactElement {
+  function renderRow({ attempt, dayHeading }: HistoryRow, index: number): ReactElement {
+    const isFirstOfDay = rows[index - 1]?.dayHeading !== dayHeading;
+    const isLastOfDay = rows[index + 1]?.dayHeading !== dayHeading;
     return (
       <View style={styles.column}>
-        {dayHeading !== null && (
+        {isFirstOfDay && (
           <View style={styles.dayHeading}>
             <SectionHeader title={dayHeading} />
           </View>
         )}
-        <ListCell isFirst={dayHeading !== null} isLast={isLastOfDay}>
-          {/* The key stops a recycled cell from inheriting another attempt's open swipe. */}
-          <AttemptRow
-            key={attempt.id}
-            attempt={attempt}
-            onDelete={() => setAttemptToDelete(attempt)}
-          />
+        <ListCell isFirst={isFirstOfDay} isLast={isLastOfDay}>
+          <AttemptRow attempt={attempt} onDelete={() => setAttemptToDelete(attempt)} />
         </ListCell>
       </View>
     );
@@ -43,8 +40,8 @@ export function AttemptList({ rows, onEndReached }: AttemptListProps): ReactElem
       <FlashList
         data={rows}
         keyExtractor={row => row.attempt.id}
-        renderItem={({ item }) => renderRow(item)}
-        ListHeaderComponent={ProgressOverview}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.column}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}

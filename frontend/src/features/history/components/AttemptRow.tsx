@@ -1,15 +1,16 @@
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
-import { Badge, Icon, ListRow, ProgressRing, Text } from '../../../components/ui';
+import { Icon, ListRow, ProgressRing, Text } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatRoundedDuration } from '../../../formatting/formatDuration';
 import type { Attempt } from '../../attempts/attempt';
 import { formatAttemptTitle } from '../../attempts/formatAttemptTitle';
 import { TestAttemptBadge } from '../../participation/components/DeliveryBadge';
+import { PracticeStateBadge } from '../../result/components/PracticeStateBadge';
 import { SwipeToDelete } from './SwipeToDelete';
 
 function getAttemptPath({ id, testId, state }: Attempt): string {
@@ -19,11 +20,11 @@ function getAttemptPath({ id, testId, state }: Attempt): string {
   return state === 'in_progress' ? '/task' : `/attempts/${id}`;
 }
 
-function AttemptBadge({ attempt }: { attempt: Attempt }): ReactElement | null {
+function AttemptBadge({ attempt }: { attempt: Attempt }): ReactElement {
   if (attempt.testId !== null) {
     return <TestAttemptBadge testId={attempt.testId} />;
   }
-  return attempt.state === 'in_progress' ? <Badge label="Unfinished" tone="neutral" /> : null;
+  return <PracticeStateBadge state={attempt.state} />;
 }
 
 function ScoreRing({ percent }: { percent: number | null }): ReactElement {
@@ -46,7 +47,6 @@ interface AttemptRowProps {
 }
 
 export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement {
-  const isSwiped = useRef(false);
   const { taskCount } = attempt;
   const correctCount = attempt.state === 'in_progress' ? null : attempt.correctCount;
   const facts = [
@@ -55,32 +55,24 @@ export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement
     format(attempt.startedAt, 'HH:mm'),
   ];
 
-  function openAttempt(): void {
-    if (!isSwiped.current) {
-      router.navigate(getAttemptPath(attempt));
-    }
-  }
-
   return (
-    <SwipeToDelete
-      onDelete={onDelete}
-      onSwipeChange={value => {
-        isSwiped.current = value;
-      }}
-    >
-      <ListRow
-        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
-        onAccessibilityAction={onDelete}
-        leading={
-          <ScoreRing percent={correctCount === null ? null : (100 * correctCount) / taskCount} />
-        }
-        title={formatAttemptTitle(attempt)}
-        badge={<AttemptBadge attempt={attempt} />}
-        subtitle={facts.join(' · ')}
-        onPress={openAttempt}
-        onLongPress={onDelete}
-        style={styles.row}
-      />
+    <SwipeToDelete itemId={attempt.id} onDelete={onDelete}>
+      {isSwiped => (
+        <ListRow
+          accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+          onAccessibilityAction={onDelete}
+          leading={
+            <ScoreRing percent={correctCount === null ? null : (100 * correctCount) / taskCount} />
+          }
+          title={formatAttemptTitle(attempt)}
+          badge={<AttemptBadge attempt={attempt} />}
+          subtitle={facts.join(' · ')}
+          disabled={isSwiped}
+          onPress={() => router.navigate(getAttemptPath(attempt))}
+          onLongPress={onDelete}
+          style={styles.row}
+        />
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,58 +1,62 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import { Icon, Text, Touchable, useThemeColors } from '../../../components/ui';
 
-interface SwipeToDeleteProps extends PropsWithChildren {
-  onDelete: () => void;
-  /** Reports true from the start of a swipe until the row has closed again. */
-  onSwipeChange: (isSwiped: boolean) => void;
+function DeleteButton({ onPress }: { onPress: () => void }): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: colors.destructiveFill }]}
+    >
+      <Icon name="trash-2" size={18} color="onBrand" />
+      <Text variant="badge" color="onBrand" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
+        Delete
+      </Text>
+    </Touchable>
+  );
 }
 
-export function SwipeToDelete({
-  onDelete,
-  onSwipeChange,
-  children,
-}: SwipeToDeleteProps): ReactElement {
+interface SwipeToDeleteProps {
+  /** Changes when the list recycles this row for another item, which closes it. */
+  itemId: string;
+  onDelete: () => void;
+  /** `isSwiped` is true from the start of a swipe until the row has closed again. */
+  children: (isSwiped: boolean) => ReactElement;
+}
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const colors = useThemeColors();
+  const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
-  function changeSwipeState(nextIsSwiped: boolean): void {
-    setIsSwiped(nextIsSwiped);
-    onSwipeChange(nextIsSwiped);
-  }
+  const closeSwipedRow = useEffectEvent(() => {
+    if (isSwiped) {
+      swipeable.current?.close();
+    }
+  });
+  useEffect(() => closeSwipedRow(), [itemId]);
 
-  function renderDeleteButton(swipeable: SwipeableMethods): ReactElement {
-    return (
-      <View style={[styles.action, isSwiped && { backgroundColor: colors.destructiveFill }]}>
-        {isSwiped && (
-          <Touchable
-            onPress={() => {
-              swipeable.close();
-              onDelete();
-            }}
-            style={styles.button}
-          >
-            <Icon name="trash-2" size={18} color="onBrand" />
-            <Text variant="badge" color="onBrand">
-              Delete
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    );
+  function requestDeletion(): void {
+    swipeable.current?.close();
+    onDelete();
   }
 
   return (
     <Swipeable
+      ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => changeSwipeState(true)}
-      onSwipeableClose={() => changeSwipeState(false)}
-      renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={() => (
+        <View style={styles.action}>{isSwiped && <DeleteButton onPress={requestDeletion} />}</View>
+      )}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

@@ -1,20 +1,10 @@
 import { describeMisconception } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
-import {
-  Badge,
-  Card,
-  Column,
-  QueryContent,
-  Row,
-  SectionHeader,
-  StatTile,
-  Text,
-} from '../../../components/ui';
+import { Badge, Card, Column, Row, SectionHeader, StatTile, Text } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatRoundedDuration } from '../../../formatting/formatDuration';
-import { useHistoryQuery } from '../../attempts/hooks/useHistoryQuery';
-import { loadProgressReport, type MistakeFrequency, type WeekTotals } from '../progressQueries';
+import type { MistakeFrequency, ProgressReport, WeekTotals } from '../progressQueries';
 import { RatingTrendCard } from './RatingTrendCard';
 
 function WeekSummary({ taskCount, correctCount, durationMs }: WeekTotals): ReactElement {
@@ -51,23 +41,16 @@ function FrequentMistakes({ mistakes }: { mistakes: readonly MistakeFrequency[] 
   );
 }
 
-export function ProgressOverview(): ReactElement {
-  const reportQuery = useHistoryQuery(['progress'], (reader, ownerId) =>
-    loadProgressReport(reader, ownerId, new Date())
-  );
+export function ProgressOverview({
+  ratingTrend,
+  weekTotals,
+  frequentMistakes,
+}: ProgressReport): ReactElement {
   return (
-    <QueryContent
-      query={reportQuery}
-      skeletonHeights={[206, 108]}
-      errorTitle="Could not load your progress"
-    >
-      {({ dailyScores, weekTotals, frequentMistakes }) => (
-        <Column gap="md">
-          <RatingTrendCard dailyScores={dailyScores} />
-          <WeekSummary {...weekTotals} />
-          {frequentMistakes.length > 0 && <FrequentMistakes mistakes={frequentMistakes} />}
-        </Column>
-      )}
-    </QueryContent>
+    <Column gap="md">
+      <RatingTrendCard {...ratingTrend} />
+      <WeekSummary {...weekTotals} />
+      {frequentMistakes.length > 0 && <FrequentMistakes mistakes={frequentMistakes} />}
+    </Column>
   );
 }

@@ -6,18 +6,12 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Text } from '../../../components/ui';
 import { ScoreChangeBadge } from '../../rating/components/ScoreChangeBadge';
 import { formatScore } from '../../rating/topicScore';
-import { TREND_DAY_COUNT, type DailyScore } from '../progressQueries';
+import { TREND_DAY_COUNT, type RatingTrend } from '../progressQueries';
 import { RatingChart } from './RatingChart';
 
-export function RatingTrendCard({
-  dailyScores,
-}: {
-  dailyScores: readonly DailyScore[];
-}): ReactElement {
-  const scores = dailyScores.map(day => day.score).filter(score => score !== null);
+export function RatingTrendCard({ startsAt, scores }: RatingTrend): ReactElement {
   const currentScore = scores.at(-1) ?? null;
   const earliestScore = scores.slice(0, -1)[0] ?? null;
-  const [firstDay] = dailyScores;
   return (
     <Card>
       <Row gap="md">
@@ -28,10 +22,10 @@ export function RatingTrendCard({
           <Text variant="display">{formatScore(currentScore)}</Text>
         </Column>
         {currentScore !== null && (
-          <ScoreChangeBadge previousScore={earliestScore} score={currentScore} hasIcon />
+          <ScoreChangeBadge previousScore={earliestScore} score={currentScore} isLarge />
         )}
       </Row>
-      {currentScore === null || firstDay === undefined ? (
+      {currentScore === null ? (
         <Text variant="small" color="secondaryText">
           The chart starts once a topic has {MIN_RATED_ANSWER_COUNT} answers.
         </Text>
@@ -40,7 +34,7 @@ export function RatingTrendCard({
           <RatingChart scores={scores} />
           <Row style={styles.axis}>
             <Text variant="caption" color="secondaryText">
-              {format(firstDay.date, 'd MMM')}
+              {format(startsAt, 'd MMM')}
             </Text>
             <Text variant="caption" color="secondaryText">
               Today
