@@ -34,11 +34,11 @@ export function LanguageChecklist({ langs, onChange }: LanguageChecklistProps): 
           <CheckboxRow
             key={lang}
             aria-label={status ? `${name}, ${status}` : name}
-            leading={<IconTile text={abbreviation} font="codeBold" size={44} />}
+            leading={<IconTile text={abbreviation} font="codeBold" size={40} />}
             title={name}
             badge={status !== undefined && <Badge label={status} tone="warning" />}
             subtitle={
-              <Text variant="badge" font="code" color="secondaryText">
+              <Text variant="badge" font="code" color="secondaryText" numberOfLines={1}>
                 {sample}
               </Text>
             }

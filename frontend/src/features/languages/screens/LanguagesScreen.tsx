@@ -1,6 +1,7 @@
 import { ALL_LANGUAGES } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
 
+import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import {
   BackButton,
   Button,
@@ -40,7 +41,12 @@ export function LanguagesScreen(): ReactElement {
       <ScreenFooter>
         {savePreferences.isError && <StorageErrorNotice title="Your languages were not saved" />}
         {isEmpty && (
-          <Text variant="caption" color="secondaryText" isCentered>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+            isCentered
+          >
             Pick at least one language
           </Text>
         )}

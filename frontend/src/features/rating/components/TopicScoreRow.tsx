@@ -1,6 +1,6 @@
 import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { TOPIC_ICONS } from '../../../../constants/topicIcons';
@@ -10,6 +10,7 @@ import {
   IconTile,
   ListRow,
   ProgressBar,
+  Row,
   Text,
   type ListRowProps,
 } from '../../../components/ui';
@@ -21,20 +22,26 @@ interface TopicScoreRowProps extends Omit<ListRowProps, 'title'> {
 }
 
 export function TopicScoreRow({ topic, score, ...rowProps }: TopicScoreRowProps): ReactElement {
+  // In large text, a score beside the title would leave too little width for its longest word.
+  const isScoreBesideBar = useWindowDimensions().fontScale > FIXED_BAR_FONT_SCALE;
+  const scoreText = (
+    <Text variant="label" font="bold">
+      {formatScore(score)}
+    </Text>
+  );
   return (
     <ListRow
       aria-label={`${TOPIC_NAMES[topic]}, ${describeScore(score)}`}
       leading={<IconTile icon={TOPIC_ICONS[topic]} />}
       title={TOPIC_NAMES[topic]}
-      value={
-        <Text variant="label" font="bold" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
-          {formatScore(score)}
-        </Text>
-      }
+      value={!isScoreBesideBar && scoreText}
       subtitle={
-        <Column style={styles.bar}>
-          <ProgressBar percent={score ?? 0} />
-        </Column>
+        <Row gap="sm">
+          <Column isFlexible style={styles.bar}>
+            <ProgressBar percent={score ?? 0} />
+          </Column>
+          {isScoreBesideBar && scoreText}
+        </Row>
       }
       {...rowProps}
     />
