@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
@@ -14,6 +14,10 @@ async function openCodeStep() {
   await pressButton(/^Sign in/);
   await requestCode(STUDENT_EMAIL);
   return { device, code: device.apiClient.readSignInCode(STUDENT_EMAIL) };
+}
+
+function getWrongCode(code: string) {
+  return code === '000000' ? '111111' : '000000';
 }
 
 it('returns to the screen that asked for sign-in', async () => {
@@ -45,10 +49,20 @@ it('replaces typed digits with a whole pasted code', async () => {
 it('reports a wrong code and clears the field', async () => {
   const { code } = await openCodeStep();
 
-  enterSignInCode(code === '000000' ? '111111' : '000000');
+  enterSignInCode(getWrongCode(code));
 
   expect(await screen.findByText('That code is wrong or has expired')).toBeVisible();
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+});
+
+it('removes the wrong-code notice when typing resumes', async () => {
+  const { code } = await openCodeStep();
+  enterSignInCode(getWrongCode(code));
+  await screen.findByText('That code is wrong or has expired');
+
+  await enterText('Sign-in code', '1');
+
+  await waitFor(() => expect(screen.queryByText(/That code is wrong/)).not.toBeOnTheScreen());
 });
 
 it('disables resending during the countdown', async () => {
@@ -102,6 +116,17 @@ it('shows "Connection needed" offline', async () => {
   await pressButton('Send code');
 
   expect(await screen.findByText('Connection needed')).toBeVisible();
+});
+
+it('removes the notice of a failed request when the email is edited', async () => {
+  await renderApp({ initialUrl: '/sign-in', isConnected: false });
+  await enterText('Email', STUDENT_EMAIL);
+  await pressButton('Send code');
+  await screen.findByText('Connection needed');
+
+  await enterText('Email', 'other@example.com');
+
+  await waitFor(() => expect(screen.queryByText('Connection needed')).not.toBeOnTheScreen());
 });
 
 describe('secure-store failure', () => {

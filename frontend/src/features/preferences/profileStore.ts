@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { createPersistentStore } from '../../storage/createPersistentStore';
+import { LOCAL_OWNER_ID } from '../session/ownerId';
 import { useOwnerId } from '../session/sessionStore';
 
 const profileSchema = z.object({
@@ -21,11 +22,24 @@ export const profileStore = createPersistentStore(
   z.record(z.string(), profileSchema.optional())
 );
 
-export function saveProfile(ownerId: string, changes: Partial<Profile>): Promise<void> {
+function saveProfile(ownerId: string, changes: Partial<Profile>): Promise<void> {
   return profileStore.updateState(profiles => ({
     ...profiles,
     [ownerId]: { ...DEFAULT_PROFILE, ...profiles[ownerId], ...changes },
   }));
+}
+
+/**
+ * Has no effect if the account `userId` has a display name. A local copy would be inherited by the
+ * next account that signs in on this phone, so none is kept.
+ */
+export async function moveLocalDisplayName(userId: string): Promise<void> {
+  const profiles = profileStore.getState();
+  const displayName = profiles[LOCAL_OWNER_ID]?.displayName;
+  if (displayName && !profiles[userId]?.displayName) {
+    await saveProfile(userId, { displayName });
+    await deleteProfile(LOCAL_OWNER_ID);
+  }
 }
 
 export function deleteProfile(ownerId: string): Promise<void> {

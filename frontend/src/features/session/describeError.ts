@@ -17,7 +17,7 @@ interface ErrorDescription {
 const CONNECTION_NEEDED: ErrorDescription = {
   icon: 'wifi-off',
   title: 'Connection needed',
-  message: 'Connect to Wi-Fi or mobile data. Practice still works offline.',
+  message: 'Connect to Wi-Fi or mobile data, then try again.',
 };
 const SERVER_UNAVAILABLE: ErrorDescription = {
   icon: 'cloud-off',
@@ -125,11 +125,18 @@ const DESCRIPTIONS: Record<ApiErrorCode, ErrorDescription> = {
   },
 };
 
+function formatRetryDelay(delaySec: number): string {
+  const minuteCount = Math.ceil(delaySec / 60);
+  return minuteCount < 60
+    ? formatCount(minuteCount, 'minute')
+    : formatCount(Math.ceil(minuteCount / 60), 'hour');
+}
+
 export function describeErrorCode(code: ApiErrorCode): ErrorDescription {
   return DESCRIPTIONS[code];
 }
 
-/** Returns the user's words for a failed request. */
+/** Returns the user-facing text for `error`. Anything but an ApiError is a storage failure. */
 export function describeError(error: unknown): ErrorDescription {
   if (!(error instanceof ApiError)) {
     return STORAGE_FAILED;
@@ -142,8 +149,5 @@ export function describeError(error: unknown): ErrorDescription {
   if (retryAfterSec === undefined) {
     return description;
   }
-  const minutes = Math.ceil(retryAfterSec / 60);
-  const delay =
-    minutes < 60 ? formatCount(minutes, 'minute') : formatCount(Math.ceil(minutes / 60), 'hour');
-  return { ...description, message: `Try again in ${delay}.` };
+  return { ...description, message: `Try again in ${formatRetryDelay(retryAfterSec)}.` };
 }

@@ -62,6 +62,9 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
   function changeCode(nextCode: string): void {
     setCode(nextCode);
     setErrorMessage(undefined);
+    if (signIn.isError) {
+      signIn.reset();
+    }
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
       submitCode(nextCode);
     }
@@ -69,7 +72,6 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
 
   function resendCode(): void {
     changeCode('');
-    signIn.reset();
     codeRequest.mutate({ email }, { onSuccess: () => setResendCount(resendCount + 1) });
   }
 

@@ -29,6 +29,13 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     }
   });
 
+  function changeEmail(email: string): void {
+    field.onChange(email);
+    if (codeRequest.isError) {
+      codeRequest.reset();
+    }
+  }
+
   return (
     <>
       <ScreenBody>
@@ -41,7 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           hint="Teachers and students never see it."
           value={field.value}
           errorMessage={fieldState.error?.message}
-          onChangeText={field.onChange}
+          onChangeText={changeEmail}
           onSubmitEditing={() => sendCode()}
           autoFocus
           autoCapitalize="none"

@@ -10,9 +10,9 @@ import {
   StorageErrorNotice,
   Text,
 } from '../../../components/ui';
+import { moveLocalDisplayName } from '../../preferences/profileStore';
 import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
 import { importLocalProgress } from '../../rating/ownerProgress';
-import { copyLocalDisplayName } from '../copyLocalDisplayName';
 
 interface ImportStepProps {
   email: string;
@@ -22,7 +22,7 @@ interface ImportStepProps {
 export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
   const progressImport = useHistoryMutation(async (transaction, ownerId) => {
     await importLocalProgress(transaction, ownerId);
-    await copyLocalDisplayName(ownerId);
+    await moveLocalDisplayName(ownerId);
   });
   return (
     <>
@@ -32,7 +32,7 @@ export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
         </StepHeading>
         <EmptyState
           icon="upload-cloud"
-          title="Add this phone’s practice to your account?"
+          title="Add this phone’s practice?"
           message="It will count toward your rating, unless you have reset your progress since. If it is someone else’s, keep it separate: it comes back when you sign out."
         />
         {progressImport.isError && <StorageErrorNotice title="The practice was not added" />}

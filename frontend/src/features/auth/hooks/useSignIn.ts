@@ -4,9 +4,9 @@ import { useRef } from 'react';
 
 import { useServices } from '../../../services/services';
 import { hasAttempts } from '../../attempts/attemptQueries';
+import { moveLocalDisplayName } from '../../preferences/profileStore';
 import { LOCAL_OWNER_ID } from '../../session/ownerId';
 import { startSession } from '../../session/sessionStore';
-import { copyLocalDisplayName } from '../copyLocalDisplayName';
 
 /** Exchanges the code that was sent to `email` for a session. */
 export function useSignIn(
@@ -23,7 +23,7 @@ export function useSignIn(
       const hasLocalPractice = await hasAttempts(database, LOCAL_OWNER_ID);
       // With local practice, the import step first asks whether the local data is this user's.
       if (!hasLocalPractice) {
-        await copyLocalDisplayName(userId);
+        await moveLocalDisplayName(userId);
       }
       await startSession(tokenStore, { userId, email }, token);
       return { hasLocalPractice };
