@@ -3,7 +3,7 @@ import { fireEventAsync, screen, userEvent } from '@testing-library/react-native
 
 import { storePractice } from './fixtures/practiceHistory';
 import { pressButton } from './steps/pressButton';
-import { enterText } from './steps/userInput';
+import { enterText, openTab } from './steps/userInput';
 import { createDevice, renderApp } from './support/renderApp';
 
 it('stores the display name without surplus spaces', async () => {
@@ -56,7 +56,7 @@ it('resets progress after a confirmation', async () => {
   await pressButton(/Reset progress/);
   await pressButton('Reset');
   await screen.findByText('Your progress was reset');
-  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  await openTab('Home');
 
   expect(await screen.findByText('No attempts yet — start practice')).toBeVisible();
 });

@@ -1,62 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  ConfirmDialog,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Notice,
-  StorageErrorNotice,
-} from '../../../components/ui';
-import { formatCount } from '../../../formatting/formatCount';
-import { useSignOut } from '../../auth/hooks/useSignOut';
-import { useParticipations } from '../../participation/participationStore';
-import { isUnsent } from '../../participation/storedParticipation';
+import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
 import { useSession } from '../../session/sessionStore';
+import { SignOutRow } from './SignOutRow';
 
 function openSignIn(): void {
   router.navigate('/sign-in');
-}
-
-function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactElement {
-  const signOut = useSignOut();
-  const unsentCount = useParticipations(isUnsent).length;
-  return (
-    <ConfirmDialog
-      title="Sign out?"
-      message="Your history and rating stay on this phone, hidden until you sign in again."
-      confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out'}
-      isDestructive={unsentCount > 0}
-      isPending={signOut.isPending}
-      onConfirm={signOut.mutate}
-      onCancel={onCancel}
-    >
-      {unsentCount > 0 && (
-        <Notice
-          icon="upload-cloud"
-          title={`${formatCount(unsentCount, 'test')} not sent yet`}
-          message="Nothing is sent while you are signed out, and a closed test takes no more answers."
-        />
-      )}
-      {signOut.isError && <StorageErrorNotice title="You are still signed in" />}
-    </ConfirmDialog>
-  );
-}
-
-function SignOutRow(): ReactElement {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  return (
-    <>
-      <ListRow
-        leading={<IconTile icon="log-out" tone="neutral" />}
-        title="Sign out"
-        hasChevron={false}
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && <SignOutDialog onCancel={() => setIsDialogOpen(false)} />}
-    </>
-  );
 }
 
 export function AccountSection(): ReactElement {
@@ -67,12 +17,17 @@ export function AccountSection(): ReactElement {
         <ListRow
           leading={<IconTile icon="user" />}
           title="Sign in"
-          subtitle="To take or make tests, and to sync your rating"
+          subtitle="For tests, and to sync your rating"
           onPress={openSignIn}
         />
       </ListGroup>
     );
   }
+  const emailText = (
+    <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+      {account.email}
+    </Text>
+  );
   return (
     <ListGroup>
       {token === null ? (
@@ -80,15 +35,11 @@ export function AccountSection(): ReactElement {
           leading={<IconTile icon="user-x" tone="warning" />}
           title="Sign in again"
           titleColor="warning"
-          subtitle={`The session of ${account.email} has ended`}
+          subtitle={emailText}
           onPress={openSignIn}
         />
       ) : (
-        <ListRow
-          leading={<IconTile icon="user-check" />}
-          title="Signed in"
-          subtitle={account.email}
-        />
+        <ListRow leading={<IconTile icon="user-check" />} title="Signed in" subtitle={emailText} />
       )}
       <SignOutRow />
     </ListGroup>

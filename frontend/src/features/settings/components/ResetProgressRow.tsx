@@ -9,11 +9,16 @@ import { useSession } from '../../session/sessionStore';
 export function ResetProgressRow(): ReactElement {
   const { account } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const reset = useHistoryMutation((transaction, ownerId) =>
+  const progressReset = useHistoryMutation((transaction, ownerId) =>
     resetProgress(transaction, ownerId, new Date())
   );
   const hasNoRatings = useRatings().data?.length === 0;
   const ratingScope = account ? ' on all your devices' : '';
+
+  function openDialog(): void {
+    progressReset.reset();
+    setIsDialogOpen(true);
+  }
 
   function closeDialog(): void {
     setIsDialogOpen(false);
@@ -26,12 +31,12 @@ export function ResetProgressRow(): ReactElement {
         title="Reset progress"
         titleColor="destructive"
         subtitle={
-          reset.isSuccess && hasNoRatings
+          progressReset.isSuccess && hasNoRatings
             ? 'Your progress was reset'
             : 'Clear your history and rating'
         }
         hasChevron={false}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={openDialog}
       />
       {isDialogOpen && (
         <ConfirmDialog
@@ -39,11 +44,11 @@ export function ResetProgressRow(): ReactElement {
           message={`All your attempts on this phone will be deleted, and your rating will start again${ratingScope}. This cannot be undone.`}
           confirmLabel="Reset"
           isDestructive
-          isPending={reset.isPending}
-          onConfirm={() => reset.mutate(undefined, { onSuccess: closeDialog })}
+          isPending={progressReset.isPending}
+          onConfirm={() => progressReset.mutate(undefined, { onSuccess: closeDialog })}
           onCancel={closeDialog}
         >
-          {reset.isError && <StorageErrorNotice title="Your progress was not reset" />}
+          {progressReset.isError && <StorageErrorNotice title="Your progress was not reset" />}
         </ConfirmDialog>
       )}
     </>

@@ -35,6 +35,8 @@ export function SettingsScreen(): ReactElement {
             title="Terms of use"
             onPress={() => router.navigate('/terms')}
           />
+        </ListGroup>
+        <ListGroup>
           <ResetProgressRow />
           {account && <DeleteAccountRow account={account} />}
         </ListGroup>
