@@ -39,14 +39,21 @@ it('writes a byte-order mark, the header and the marks in the order of the test'
   );
 });
 
-it.each(['Ученик Ёж', 'Student, 01', 'Student "01"', 'Student;=1+1', '学生 🙂', '9B Student'])(
-  'reads the name %s back intact',
-  displayName => {
-    expect(exportNames([displayName])).toEqual([displayName]);
-  }
-);
+it.each([
+  'Ученик Ёж',
+  'Student, 01',
+  'Student "01"',
+  'Student;=1+1',
+  '学生 🙂',
+  '9B Student',
+  'May',
+  'May (2)',
+  'Mars 2',
+])('reads the name %s back intact', displayName => {
+  expect(exportNames([displayName])).toEqual([displayName]);
+});
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)', '007', '7/10', '1e5'])(
+it.each(['=1+1', '+1', '-1', '@SUM(A1)', '007', '7/10', '1e5', '.5', '(2)', '$5', 'May 5', 'TRUE'])(
   'marks the name %s as text',
   displayName => {
     expect(exportNames([displayName])).toEqual([`'${displayName}`]);

@@ -8,12 +8,19 @@ import { sortByName } from './studentOrder';
 
 const SUMMARY_COLUMNS = ['Name', 'Score', 'Total', 'Percent', 'Seconds', 'Submitted at'];
 
-/** Matches a name such as "007" or "7/10", which a spreadsheet converts even when it is quoted. */
-const NUMERIC_NAME_PATTERN = /^\d[\d\s.,:/%e+-]*$/i;
+const MONTH =
+  'jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(tember)?|oct(ober)?|nov(ember)?|dec(ember)?';
+
+/** A spreadsheet converts "007", "7/10", "May 5" and "True" even when they are quoted. */
+const CONVERTIBLE_NAME_PATTERNS = [
+  /^(?=.*\d)[\d .,:/%$£€()e+-]+$/i,
+  new RegExp(`^(?=.*\\d)[\\d .,/-]*(${MONTH})[\\d .,/-]*$`, 'i'),
+  /^(true|false)$/i,
+];
 
 /** Adds the apostrophe that `escape_formulas` gives a formula. */
-function escapeNumericName(name: string): string {
-  return NUMERIC_NAME_PATTERN.test(name) ? `'${name}` : name;
+function escapeConvertibleName(name: string): string {
+  return CONVERTIBLE_NAME_PATTERNS.some(pattern => pattern.test(name)) ? `'${name}` : name;
 }
 
 function createRow(submission: Submission, tasks: readonly TaskOutline[]): (string | number)[] {
@@ -22,7 +29,7 @@ function createRow(submission: Submission, tasks: readonly TaskOutline[]): (stri
     answers.filter(answer => answer.correct).map(answer => answer.taskId)
   );
   return [
-    escapeNumericName(displayName),
+    escapeConvertibleName(displayName),
     score,
     total,
     // An integer reads the same in locales with a decimal point and with a decimal comma.
