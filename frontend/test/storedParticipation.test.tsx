@@ -39,12 +39,16 @@ const QUEUED_ROW = {
   isOutcomeSeen: false,
 };
 
-it('sends a submission that version 1.0.0 queued', async () => {
+async function storeQueuedRow() {
   const device = await createDevice({ isConnected: false });
   const { userId, token } = await device.storeSession(STUDENT_EMAIL);
   const rowJson = JSON.stringify({ ...QUEUED_ROW, ownerId: userId });
   await AsyncStorage.setItem(`participation/${userId}/test`, rowJson);
-  const submitTest = jest.spyOn(device.apiClient, 'submitTest');
+  return { device, userId, token, submitTest: jest.spyOn(device.apiClient, 'submitTest') };
+}
+
+it('sends a submission that version 1.0.0 queued', async () => {
+  const { device, token, submitTest } = await storeQueuedRow();
 
   await device.launchApp();
 
@@ -56,4 +60,13 @@ it('sends a submission that version 1.0.0 queued', async () => {
       answers: [{ taskId: 'task', given: '7' }],
     })
   );
+});
+
+it.each(['{"testId":"oth', '{}'])('sends a submission beside the corrupt row %s', async rowJson => {
+  const { device, userId, submitTest } = await storeQueuedRow();
+  await AsyncStorage.setItem(`participation/${userId}/other`, rowJson);
+
+  await device.launchApp();
+
+  await waitFor(() => expect(submitTest).toHaveBeenCalled());
 });

@@ -33,6 +33,16 @@ function replaceParticipations(participations: readonly StoredParticipation[]): 
   });
 }
 
+/** Returns null for a corrupt row, which must block neither the launch nor other submissions. */
+function parseRow(json: string | null): StoredParticipation | null {
+  try {
+    const participation = storedParticipationSchema.parse(JSON.parse(json ?? ''));
+    return { ...participation, timer: restoreTimer(participation.timer) };
+  } catch {
+    return null;
+  }
+}
+
 export async function loadParticipations(): Promise<void> {
   const storageKeys = await AsyncStorage.getAllKeys();
   const rows = await Promise.all(
@@ -40,12 +50,7 @@ export async function loadParticipations(): Promise<void> {
       .filter(key => key.startsWith(STORAGE_KEY_PREFIX))
       .map(key => AsyncStorage.getItem(key))
   );
-  replaceParticipations(
-    rows
-      .filter(json => json !== null)
-      .map(json => storedParticipationSchema.parse(JSON.parse(json)))
-      .map(participation => ({ ...participation, timer: restoreTimer(participation.timer) }))
-  );
+  replaceParticipations(rows.flatMap(json => parseRow(json) ?? []));
 }
 
 export function findParticipation(key: ParticipationKey): StoredParticipation | undefined {
