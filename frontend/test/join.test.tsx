@@ -36,6 +36,16 @@ describe('before sign-in', () => {
     expect(await screen.findByText('This test is closed')).toBeVisible();
   });
 
+  it('clears the code of a closed test on request', async () => {
+    const { test, closeTest } = await openJoin();
+    await closeTest();
+    await enterText('Join code', test.joinCode);
+
+    await pressButton('Use another code');
+
+    expect(screen.getByLabelText('Join code')).toHaveDisplayValue('');
+  });
+
   it('shows "Connection needed" as soon as Join opens offline', async () => {
     await renderApp({ initialUrl: '/join', isConnected: false });
 

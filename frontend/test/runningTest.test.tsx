@@ -1,13 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import * as codeListingModule from '../src/features/task/components/CodeListing';
 import { advanceTime, installFakeTimers } from './steps/fakeTimers';
 import { pressButton } from './steps/pressButton';
-import { answerCorrectly, startTest, startTypedTask, submitTest } from './steps/takeTest';
-import { enterText } from './steps/userInput';
-import { setAppState } from './support/deviceEvents';
+import { answerCorrectly, startTest, startTypedTask } from './steps/takeTest';
 
 installFakeTimers();
 
@@ -15,74 +12,6 @@ installFakeTimers();
 async function pressSystemBack() {
   await act(async () => router.back());
 }
-
-describe('answers', () => {
-  it('resumes offline with the answer being typed after the app is killed', async () => {
-    const { device } = await startTypedTask();
-    await device.networkStatus.setConnected(false);
-    await pressButton('4');
-    await pressButton('2');
-
-    await device.launchApp();
-    await pressButton(/^Continue test/);
-
-    expect(await screen.findByLabelText('Your answer')).toHaveDisplayValue('42');
-  });
-
-  it('saves consecutive key presses in one request', async () => {
-    const { device, taskId } = await startTypedTask();
-    const saveAnswers = jest.spyOn(device.apiClient, 'saveAnswers');
-
-    await pressButton('4');
-    await pressButton('2');
-    await advanceTime({ seconds: 2 });
-
-    const updates = saveAnswers.mock.calls.map(([, , update]) => update);
-    expect(updates).toEqual([{ answers: [{ taskId, given: '42' }], revision: 1 }]);
-  });
-
-  it('saves at once when the app goes to the background', async () => {
-    const { getParticipation, taskId } = await startTypedTask();
-    await pressButton('4');
-
-    await setAppState('background');
-
-    expect((await getParticipation()).answers).toEqual([{ taskId, given: '4' }]);
-  });
-
-  it('sends one save at a time', async () => {
-    const { device } = await startTypedTask();
-    const saveAnswers = jest.spyOn(device.apiClient, 'saveAnswers');
-    saveAnswers.mockReturnValue(new Promise(() => {}));
-
-    await pressButton('4');
-    await advanceTime({ seconds: 2 });
-    await pressButton('2');
-    await advanceTime({ seconds: 2 });
-
-    expect(saveAnswers).toHaveBeenCalledTimes(1);
-  });
-
-  it('drops characters for which the server would refuse the submission', async () => {
-    const { listSubmissions, taskId } = await startTypedTask();
-    await enterText('Your answer', '4\u00002\ud83d');
-
-    await submitTest();
-
-    await screen.findByText('Delivered');
-    const [{ answers }] = await listSubmissions();
-    expect(answers).toContainEqual(expect.objectContaining({ taskId, given: '42' }));
-  });
-
-  it('reports an answer that the phone could not store', async () => {
-    const { tasks } = await startTest();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk is full'));
-
-    await answerCorrectly(tasks[0]);
-
-    expect(screen.getByText('Not saved on this phone')).toBeVisible();
-  });
-});
 
 describe('the task screen', () => {
   it('has no Copy or Check button', async () => {
@@ -131,5 +60,6 @@ describe('the back button', () => {
     await pressSystemBack();
 
     expect(await screen.findByLabelText('Task 1 of 5')).toBeVisible();
+    expect(screen.queryByText('Leave without submitting?')).not.toBeOnTheScreen();
   });
 });

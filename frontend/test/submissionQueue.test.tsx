@@ -178,13 +178,41 @@ describe('a rejected submission', () => {
 
     expect(await screen.findByText('This test no longer exists')).toBeVisible();
   });
+});
 
-  it('ends a running test that the teacher closes', async () => {
+describe('a running test that the teacher closes', () => {
+  it('ends within a polling interval', async () => {
     const { closeTest } = await startTest();
 
     await closeTest();
     await advanceTime({ seconds: 31 });
 
     expect(screen.getByText('This test is closed')).toBeVisible();
+  });
+
+  async function closeAfterSavedAnswer() {
+    const classroom = await startTest();
+    await answerCorrectly(classroom.tasks[0]);
+    await advanceTime({ seconds: 2 });
+    await classroom.closeTest();
+    return classroom;
+  }
+
+  it('shows as marked at closing if every answer counted', async () => {
+    await closeAfterSavedAnswer();
+
+    await advanceTime({ seconds: 31 });
+
+    expect(screen.getByText('Marked at closing')).toBeOnTheScreen();
+  });
+
+  it('shows as rejected if an answer did not count', async () => {
+    const { tasks } = await closeAfterSavedAnswer();
+
+    await pressButton('Next');
+    await answerCorrectly(tasks[1]);
+    await advanceTime({ seconds: 2 });
+
+    expect(screen.getByText('Rejected')).toBeOnTheScreen();
   });
 });

@@ -17,6 +17,21 @@ test('acceptance check 12: in airplane mode practice works and Join shows "Conne
   await expect(page.getByText('Connection needed', { exact: true })).toBeVisible();
 });
 
+test('reaches the backend after a launch in airplane mode and a reconnect', async ({
+  device,
+  page,
+}) => {
+  await device.setConnected(false);
+  await device.launchApp('/join');
+  await device.setConnected(true);
+
+  await page.getByRole('button', { name: 'Scan QR code' }).click();
+  await page.getByLabel('QR code text').fill('dryrun://join?code=K7M4QX');
+  await page.getByRole('button', { name: 'Simulate scan' }).click();
+
+  await expect(page.getByText('No test with this code')).toBeVisible();
+});
+
 test('grades every answer that the student entered', async ({ backend, page }) => {
   const published = await backend.publishTest({ topics: ['for-loop', 'conditions'], count: 10 });
   const answers = published.tasks.map(task => task.expected);

@@ -9,11 +9,8 @@ import {
   type TaskAnswer,
 } from '@dry-run/domain';
 
-import {
-  listUncountedAnswers,
-  type RejectionCode,
-  type StoredParticipation,
-} from './storedParticipation';
+import { listUncountedAnswers } from './givenAnswers';
+import type { RejectionCode, StoredParticipation } from './storedParticipation';
 import { advanceTimer, createTimer, getElapsedSec, hasTimerExpired } from './testTimer';
 
 function getInitialStatus({ state, submission }: Participation): StoredParticipation['status'] {

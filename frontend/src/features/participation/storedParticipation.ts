@@ -1,10 +1,4 @@
-import {
-  isAnswered,
-  mergeAnswers,
-  studentSubmissionSchema,
-  studentTaskSchema,
-  type StudentTask,
-} from '@dry-run/domain';
+import { studentSubmissionSchema, studentTaskSchema } from '@dry-run/domain';
 import { z } from 'zod';
 
 import { testTimerSchema } from './testTimer';
@@ -48,10 +42,8 @@ export type StoredParticipation = z.infer<typeof storedParticipationSchema>;
 
 export type ParticipationKey = Pick<StoredParticipation, 'ownerId' | 'testId'>;
 
-export interface GivenAnswer {
-  task: StudentTask;
-  taskIndex: number;
-  given: string;
+export interface ParticipationProps {
+  participation: StoredParticipation;
 }
 
 export function isUnsent({ status }: StoredParticipation): boolean {
@@ -61,27 +53,4 @@ export function isUnsent({ status }: StoredParticipation): boolean {
 /** Returns true until the answers are revealed or the test is deleted. */
 export function needsSync({ revealState }: StoredParticipation): boolean {
   return revealState === 'unknown' || revealState === 'hidden';
-}
-
-export function listGivenAnswers({ tasks, answers }: StoredParticipation): GivenAnswer[] {
-  return tasks.map((task, taskIndex) => ({ task, taskIndex, given: answers[task.id] ?? '' }));
-}
-
-export function countAnsweredTasks({ answers }: StoredParticipation): number {
-  return Object.values(answers).filter(isAnswered).length;
-}
-
-export function listCountedAnswers(participation: StoredParticipation): GivenAnswer[] {
-  const { submission } = participation;
-  return submission
-    ? listGivenAnswers({ ...participation, answers: mergeAnswers({}, submission.answers) })
-    : [];
-}
-
-/** Returns this phone's answers that are not in the submission that counts. */
-export function listUncountedAnswers(participation: StoredParticipation): GivenAnswer[] {
-  const countedAnswers = mergeAnswers({}, participation.submission?.answers ?? []);
-  return listGivenAnswers(participation).filter(
-    ({ task, given }) => isAnswered(given) && given !== countedAnswers[task.id]
-  );
 }

@@ -3,13 +3,9 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/ui';
 import { useDeliveryState } from '../hooks/useDeliveryState';
 import { useParticipation } from '../participationStore';
-import type { StoredParticipation } from '../storedParticipation';
+import type { ParticipationProps } from '../storedParticipation';
 
-export function DeliveryBadge({
-  participation,
-}: {
-  participation: StoredParticipation;
-}): ReactElement {
+export function DeliveryBadge({ participation }: ParticipationProps): ReactElement {
   const { label, icon, tone } = useDeliveryState(participation);
   return <Badge label={label} leadingIcon={icon} tone={tone} />;
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import type { TextVariant } from '../../../../constants/typography';
 import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
 import { formatInlineAnswer } from '../../task/formatInlineAnswer';
-import type { GivenAnswer } from '../storedParticipation';
+import type { GivenAnswer } from '../givenAnswers';
 
 interface GivenAnswerTextProps {
   given: string;

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { BottomSheet, Card, SectionHeader } from '../../../components/ui';
+import { SPACING } from '../../../../constants/layout';
+import { BottomSheet, Card, Column, SectionHeader } from '../../../components/ui';
 import { TaskStatement } from '../../task/components/TaskStatement';
-import type { GivenAnswer } from '../storedParticipation';
+import type { GivenAnswer } from '../givenAnswers';
 import { GivenAnswerList, GivenAnswerText } from './GivenAnswerList';
 
 interface GivenAnswerSectionProps {
@@ -28,14 +30,18 @@ export function GivenAnswerSection({
           title={`Task ${openAnswer.taskIndex + 1}`}
           onDismiss={() => setOpenAnswer(null)}
         >
-          <Card>
+          <Column gap="md" style={styles.task}>
             <TaskStatement task={openAnswer.task} />
             <Card color="fill">
               <GivenAnswerText given={openAnswer.given} variant="body" />
             </Card>
-          </Card>
+          </Column>
         </BottomSheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  task: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

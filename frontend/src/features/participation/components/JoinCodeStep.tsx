@@ -1,4 +1,4 @@
-import { JOIN_CODE_LENGTH, normalizeJoinCode } from '@dry-run/domain';
+import { hasErrorCode, JOIN_CODE_LENGTH, normalizeJoinCode } from '@dry-run/domain';
 import { onlineManager, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
@@ -78,11 +78,15 @@ export function JoinCodeStep({ code, lookup, onChange }: JoinCodeStepProps): Rea
         />
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label={lookup.isError ? 'Try again' : 'Continue'}
-          isLoading={lookup.isFetching}
-          onPress={submitCode}
-        />
+        {hasErrorCode(lookup.error, 'TEST_CLOSED') ? (
+          <Button label="Use another code" onPress={() => changeCode('')} />
+        ) : (
+          <Button
+            label={lookup.isError ? 'Try again' : 'Continue'}
+            isLoading={lookup.isFetching}
+            onPress={submitCode}
+          />
+        )}
       </ScreenFooter>
     </>
   );

@@ -4,11 +4,7 @@ import { Notice, Skeleton } from '../../../components/ui';
 import { RequestErrorNotice } from '../../session/components/RequestError';
 import { describeErrorCode } from '../../session/describeError';
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import type { StoredParticipation } from '../storedParticipation';
-
-interface NoticeProps {
-  participation: StoredParticipation;
-}
+import type { ParticipationProps, StoredParticipation } from '../storedParticipation';
 
 function describeCountedWork({ rejectionCode, submission }: StoredParticipation): string {
   if (rejectionCode === 'ALREADY_SUBMITTED') {
@@ -22,7 +18,7 @@ function describeCountedWork({ rejectionCode, submission }: StoredParticipation)
     : 'It closed before your submission arrived. Your score counts the answers saved until then.';
 }
 
-export function RejectionNotice({ participation }: NoticeProps): ReactElement | null {
+export function RejectionNotice({ participation }: ParticipationProps): ReactElement | null {
   const { rejectionCode } = participation;
   return (
     rejectionCode && (
@@ -32,7 +28,7 @@ export function RejectionNotice({ participation }: NoticeProps): ReactElement | 
 }
 
 /** Says why the correct answers are not shown, if they are not. */
-export function RevealNotice({ participation }: NoticeProps): ReactElement | null {
+export function RevealNotice({ participation }: ParticipationProps): ReactElement | null {
   const { error, isSyncing, requestSync } = useSyncStatus(participation);
   const errorNotice = error && <RequestErrorNotice error={error} onRetry={requestSync} />;
   switch (participation.revealState) {
@@ -47,7 +43,7 @@ export function RevealNotice({ participation }: NoticeProps): ReactElement | nul
             tone="accent"
             icon="eye-off"
             title="Answers appear when the test closes"
-            message="The whole class has the same tasks. Your rating will include them after that."
+            message="The whole class has the same tasks. This test counts toward your rating from then on."
             action={
               error
                 ? undefined

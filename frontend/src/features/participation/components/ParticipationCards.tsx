@@ -5,10 +5,10 @@ import { TONES } from '../../../../constants/colors';
 import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
 import { useDeliveryState } from '../hooks/useDeliveryState';
 import { useParticipations } from '../participationStore';
-import type { StoredParticipation } from '../storedParticipation';
+import type { ParticipationProps } from '../storedParticipation';
 import { TimerBadge } from './TimerBadge';
 
-function ParticipationRow({ participation }: { participation: StoredParticipation }): ReactElement {
+function ParticipationRow({ participation }: ParticipationProps): ReactElement {
   const { testId, title, status, timer } = participation;
   const { headline, icon, tone } = useDeliveryState(participation);
   const hasTimer = status === 'running' && timer.remainingMs !== null;

@@ -10,7 +10,7 @@ import { getSyncQueryKey } from '../hooks/useSyncStatus';
 import { useTimerValue } from '../hooks/useTimerValue';
 import { updateParticipation, useParticipations } from '../participationStore';
 import { checkpointTimer } from '../participationTransitions';
-import { needsSync, type StoredParticipation } from '../storedParticipation';
+import { needsSync, type ParticipationProps } from '../storedParticipation';
 import { syncParticipation } from '../syncParticipation';
 import { hasTimerExpired } from '../testTimer';
 
@@ -20,14 +20,10 @@ const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 /** Polling detects that the owner has closed the test or changed `openUntil`. */
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-interface SyncProps {
-  participation: StoredParticipation;
-}
-
 function RunningTestTriggers({
   participation,
   requestSync,
-}: SyncProps & { requestSync: () => unknown }): null {
+}: ParticipationProps & { requestSync: () => unknown }): null {
   const { answers, timer, unsavedTaskIds } = participation;
   const hasUnsavedAnswers = unsavedTaskIds.length > 0;
   const isExpired = useTimerValue(timer, hasTimerExpired);
@@ -58,7 +54,7 @@ function RunningTestTriggers({
   return null;
 }
 
-function TestSync({ participation }: SyncProps): ReactElement | null {
+function TestSync({ participation }: ParticipationProps): ReactElement | null {
   const { apiClient, database } = useServices();
   const queryClient = useQueryClient();
   const { token } = useSession();

@@ -1,64 +1,29 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 
-import {
-  BackButton,
-  ConfirmDialog,
-  EmptyState,
-  Screen,
-  ScreenBody,
-  ScreenHeader,
-} from '../../../components/ui';
+import { LeaveGuard } from '../../../components/LeaveGuard';
 import { useTimerValue } from '../hooks/useTimerValue';
 import { patchParticipation } from '../participationStore';
-import type { StoredParticipation } from '../storedParticipation';
+import type { ParticipationProps } from '../storedParticipation';
 import { hasTimerExpired } from '../testTimer';
+import { FinishedTest } from './FinishedTest';
 import { TestOverview } from './TestOverview';
 import { TestTask } from './TestTask';
 
-interface RunningTestProps {
-  participation: StoredParticipation;
-}
-
-/** Shown while the server is asked whether the time really is up. */
-function ExpiredTest({ participation }: RunningTestProps): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title={participation.title} leading={<BackButton icon="x" label="Close" />} />
-      <ScreenBody>
-        <EmptyState icon="clock" title="Time is up" message="Submitting your answers…" />
-      </ScreenBody>
-    </Screen>
-  );
-}
-
-function OpenTest({ participation }: RunningTestProps): ReactElement {
-  const navigation = useNavigation();
+function TaskNavigator({ participation }: ParticipationProps): ReactElement {
+  const { ownerId, testId, timer } = participation;
   const [isOverviewShown, setIsOverviewShown] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const hasDeadline = participation.timer.remainingMs !== null;
+  const timerWarning = timer.remainingMs === null ? '' : 'The timer keeps running. ';
 
-  usePreventRemove(true, ({ data }) => {
-    if (isOverviewShown) {
-      setIsOverviewShown(false);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
+  usePreventRemove(isOverviewShown, () => setIsOverviewShown(false));
 
   function showTask(taskIndex: number): void {
-    void patchParticipation(participation, { taskIndex });
+    void patchParticipation({ ownerId, testId }, { taskIndex });
     setIsOverviewShown(false);
   }
 
-  function leaveTest(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
-  }
-
   return (
-    <Screen>
+    <>
       {isOverviewShown ? (
         <TestOverview participation={participation} onShowTask={showTask} />
       ) : (
@@ -68,25 +33,23 @@ function OpenTest({ participation }: RunningTestProps): ReactElement {
           onShowOverview={() => setIsOverviewShown(true)}
         />
       )}
-      {blockedAction && (
-        <ConfirmDialog
-          title="Leave without submitting?"
-          message={`${hasDeadline ? 'The timer keeps running. ' : ''}Your answers are kept, and you can continue from Home.`}
-          confirmLabel="Leave"
-          cancelLabel="Keep going"
-          onConfirm={() => leaveTest(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
-    </Screen>
+      <LeaveGuard
+        isEnabled={!isOverviewShown}
+        title="Leave without submitting?"
+        message={`${timerWarning}Your answers are kept, and you can continue from Home.`}
+        confirmLabel="Leave"
+        cancelLabel="Keep going"
+      />
+    </>
   );
 }
 
-export function RunningTest({ participation }: RunningTestProps): ReactElement {
+/** An expired timer hides the tasks. They return if the server reports remaining time. */
+export function RunningTest({ participation }: ParticipationProps): ReactElement {
   const isExpired = useTimerValue(participation.timer, hasTimerExpired);
   return isExpired ? (
-    <ExpiredTest participation={participation} />
+    <FinishedTest participation={participation} />
   ) : (
-    <OpenTest participation={participation} />
+    <TaskNavigator participation={participation} />
   );
 }

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@dry-run/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Column, Fact, Notice, Row, TextButton } from '../../../components/ui';
+import { Badge, Notice, Row, TextButton } from '../../../components/ui';
 import { useSession } from '../../session/sessionStore';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useHasWriteFailed } from '../participationStore';
@@ -19,27 +19,30 @@ export function WriteFailureNotice(): ReactElement {
 }
 
 /** Says where a running test's answers are, unless they reach both the phone and the server. */
-export function SaveStatus({
-  participation,
-}: {
-  participation: ParticipationKey;
-}): ReactElement | null {
+export function SaveStatus(participationKey: ParticipationKey): ReactElement | null {
   const hasWriteFailed = useHasWriteFailed();
   const { token } = useSession();
-  const { error } = useSyncStatus(participation);
+  const { error } = useSyncStatus(participationKey);
   if (hasWriteFailed) {
     return <WriteFailureNotice />;
   }
   if (token === null) {
     return (
-      <Row gap="md">
-        <Column isFlexible>
-          <Fact icon="lock" label="Signed out. Answers are kept on this phone." />
-        </Column>
+      <Row gap="sm">
+        <Row isFlexible>
+          <Badge tone="warning" leadingIcon="lock" label="Saved only on this phone" />
+        </Row>
         <TextButton label="Sign in" onPress={() => router.navigate('/sign-in')} />
       </Row>
     );
   }
-  const status = hasErrorCode(error, 'NO_CONNECTION') ? 'Offline' : 'Not synced';
-  return error && <Fact icon="cloud-off" label={`${status}. Answers are kept on this phone.`} />;
+  if (error === null) {
+    return null;
+  }
+  const cause = hasErrorCode(error, 'NO_CONNECTION') ? 'Offline' : 'Not synced';
+  return (
+    <Row>
+      <Badge tone="warning" leadingIcon="cloud-off" label={`${cause} · saved on this phone`} />
+    </Row>
+  );
 }

@@ -57,10 +57,17 @@ export function ScanStep({ onScan, onCancel }: ScanStepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 1, overflow: 'hidden', borderRadius: RADIUS.panel },
+  preview: {
+    flex: 1,
+    minHeight: 280,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.panel,
+  },
   frame: {
-    position: 'absolute',
-    inset: '16%',
+    width: 232,
+    height: 232,
     borderWidth: 3,
     borderRadius: RADIUS.panel,
     pointerEvents: 'none',

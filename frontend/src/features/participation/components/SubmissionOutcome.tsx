@@ -7,13 +7,10 @@ import { AttemptBreakdown } from '../../result/components/AttemptBreakdown';
 import { ResultFooter } from '../../result/components/ResultFooter';
 import { ScoreCard } from '../../result/components/ScoreCard';
 import { useAttemptResult } from '../../result/hooks/useAttemptResult';
+import { listCountedAnswers, listUncountedAnswers } from '../givenAnswers';
 import { getSyncQueryKey } from '../hooks/useSyncStatus';
 import { patchParticipation } from '../participationStore';
-import {
-  listCountedAnswers,
-  listUncountedAnswers,
-  type StoredParticipation,
-} from '../storedParticipation';
+import type { ParticipationProps, StoredParticipation } from '../storedParticipation';
 import { DeliveryBadge } from './DeliveryBadge';
 import { GivenAnswerSection } from './GivenAnswerSection';
 import { RejectionNotice, RevealNotice } from './OutcomeNotices';
@@ -26,11 +23,7 @@ function getHeadline({ status, submission }: StoredParticipation): string | unde
 }
 
 /** The result of a submission that was delivered or rejected. */
-export function SubmissionOutcome({
-  participation,
-}: {
-  participation: StoredParticipation;
-}): ReactElement {
+export function SubmissionOutcome({ participation }: ParticipationProps): ReactElement {
   const { ownerId, testId, attemptId, submission, revealState } = participation;
   const resultQuery = useAttemptResult(attemptId);
   const queryClient = useQueryClient();

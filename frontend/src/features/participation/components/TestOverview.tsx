@@ -12,13 +12,10 @@ import {
   Text,
 } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
+import { countAnsweredTasks, listGivenAnswers } from '../givenAnswers';
 import { updateParticipation } from '../participationStore';
 import { queueSubmission } from '../participationTransitions';
-import {
-  countAnsweredTasks,
-  listGivenAnswers,
-  type StoredParticipation,
-} from '../storedParticipation';
+import type { ParticipationProps } from '../storedParticipation';
 import { GivenAnswerList } from './GivenAnswerList';
 import { SaveStatus } from './SaveStatus';
 import { TimerBadge } from './TimerBadge';
@@ -31,13 +28,12 @@ function describeSubmitting(unansweredCount: number): string {
   return `${summary} You cannot change your answers afterwards.`;
 }
 
-interface TestOverviewProps {
-  participation: StoredParticipation;
+interface TestOverviewProps extends ParticipationProps {
   onShowTask: (taskIndex: number) => void;
 }
 
 export function TestOverview({ participation, onShowTask }: TestOverviewProps): ReactElement {
-  const { title, tasks, taskIndex, timer } = participation;
+  const { ownerId, testId, title, tasks, taskIndex, timer } = participation;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const answerCount = countAnsweredTasks(participation);
 
@@ -70,7 +66,7 @@ export function TestOverview({ participation, onShowTask }: TestOverviewProps): 
         />
       </ScreenBody>
       <ScreenFooter>
-        <SaveStatus participation={participation} />
+        <SaveStatus ownerId={ownerId} testId={testId} />
         <Button label="Submit test" leadingIcon="send" onPress={() => setIsDialogOpen(true)} />
       </ScreenFooter>
       {isDialogOpen && (

@@ -1,18 +1,17 @@
 import type { TestPreview } from '@dry-run/domain';
 import type { ReactElement } from 'react';
 
-import { Badge, Column, GradientCard, Row, Text, type IconName } from '../../../components/ui';
-import { formatCount } from '../../../formatting/formatCount';
+import { Badge, Column, GradientCard, Row, Text } from '../../../components/ui';
 import { formatDateTime } from '../../../formatting/formatDateTime';
-import { formatLanguages } from '../../../formatting/formatLanguages';
 import { formatTopics } from '../../../formatting/formatTopics';
+import { listTestFacts, type TestFact } from '../testFacts';
 
-function FactBadge({ icon, label }: { icon: IconName; label: string }): ReactElement {
+function FactBadge({ icon, label }: TestFact): ReactElement {
   return <Badge tone="onBrand" leadingIcon={icon} label={label} isLarge />;
 }
 
 export function TestPreviewCard({ test }: { test: TestPreview }): ReactElement {
-  const { title, topics, langs, count, timeLimitMin, openUntil } = test;
+  const { title, topics, openUntil } = test;
   return (
     <GradientCard>
       <Column gap="xs">
@@ -24,12 +23,9 @@ export function TestPreviewCard({ test }: { test: TestPreview }): ReactElement {
         </Text>
       </Column>
       <Row gap="sm" canWrap>
-        <FactBadge icon="list" label={formatCount(count, 'task')} />
-        <FactBadge
-          icon="clock"
-          label={timeLimitMin === 0 ? 'No time limit' : `${timeLimitMin} min`}
-        />
-        <FactBadge icon="code" label={formatLanguages(langs)} />
+        {listTestFacts(test).map(fact => (
+          <FactBadge key={fact.icon} {...fact} />
+        ))}
         {openUntil !== null && (
           <FactBadge icon="calendar" label={`Ends ${formatDateTime(openUntil)}`} />
         )}

@@ -15,14 +15,14 @@ import { AnswerEntry } from '../../task/components/AnswerEntry';
 import { OptionList } from '../../task/components/OptionList';
 import { TaskHeader } from '../../task/components/TaskHeader';
 import { TaskStatement } from '../../task/components/TaskStatement';
+import { countAnsweredTasks } from '../givenAnswers';
 import { updateParticipation } from '../participationStore';
 import { changeAnswer } from '../participationTransitions';
-import { countAnsweredTasks, type StoredParticipation } from '../storedParticipation';
+import type { ParticipationProps } from '../storedParticipation';
 import { SaveStatus } from './SaveStatus';
 import { TimerBadge } from './TimerBadge';
 
-interface TestTaskProps {
-  participation: StoredParticipation;
+interface TestTaskProps extends ParticipationProps {
   onShowTask: (taskIndex: number) => void;
   onShowOverview: () => void;
 }
@@ -33,7 +33,7 @@ export function TestTask({
   onShowOverview,
 }: TestTaskProps): ReactElement {
   const colors = useThemeColors();
-  const { tasks, taskIndex, answers, timer } = participation;
+  const { ownerId, testId, tasks, taskIndex, answers, timer } = participation;
   const task = tasks[taskIndex];
   if (task === undefined) {
     throw new RangeError(`taskIndex ${taskIndex} is out of bounds for ${tasks.length} tasks`);
@@ -45,7 +45,7 @@ export function TestTask({
   const iconButtonStyle = [styles.iconButton, { backgroundColor: colors.fill }];
 
   function saveAnswer(text: string): void {
-    void updateParticipation(participation, current =>
+    void updateParticipation({ ownerId, testId }, current =>
       changeAnswer(current, { taskId, given: text })
     );
   }
@@ -65,7 +65,7 @@ export function TestTask({
         {task.options && <OptionList options={task.options} given={given} onSelect={saveAnswer} />}
       </ScreenBody>
       <ScreenFooter>
-        <SaveStatus participation={participation} />
+        <SaveStatus ownerId={ownerId} testId={testId} />
         <AnswerEntry task={task} value={given} onChange={saveAnswer} onSubmit={showNext} />
         <Row gap="sm">
           <IconButton

@@ -1,6 +1,7 @@
 import type { Tone } from '../../../../constants/colors';
 import type { IconName } from '../../../components/ui';
 import { useSession } from '../../session/sessionStore';
+import { listUncountedAnswers } from '../givenAnswers';
 import type { StoredParticipation } from '../storedParticipation';
 
 interface DeliveryState {
@@ -35,7 +36,27 @@ const SIGN_IN_NEEDED: DeliveryState = {
   tone: 'warning',
 };
 
-export function useDeliveryState({ status }: StoredParticipation): DeliveryState {
+const GRADED_AT_CLOSING: DeliveryState = {
+  label: 'Marked at closing',
+  headline: 'Test marked at closing',
+  icon: 'lock',
+  tone: 'warning',
+};
+
+/** Returns true if the test closed before the student submitted, and all their answers counted. */
+function wasFullyGradedAtClosing(participation: StoredParticipation): boolean {
+  return (
+    participation.endedBy !== 'student' &&
+    participation.submission?.endedBy === 'closing' &&
+    listUncountedAnswers(participation).length === 0
+  );
+}
+
+export function useDeliveryState(participation: StoredParticipation): DeliveryState {
+  const { status } = participation;
   const { token } = useSession();
-  return status === 'queued' && token === null ? SIGN_IN_NEEDED : DELIVERY_STATES[status];
+  if (status === 'queued' && token === null) {
+    return SIGN_IN_NEEDED;
+  }
+  return wasFullyGradedAtClosing(participation) ? GRADED_AT_CLOSING : DELIVERY_STATES[status];
 }

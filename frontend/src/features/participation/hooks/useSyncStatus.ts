@@ -14,6 +14,15 @@ export function getSyncQueryKey({ ownerId, testId }: ParticipationKey): QueryKey
   return ['participation-sync', ownerId, testId];
 }
 
+/** Returns a function that starts a sync. Unlike `useSyncStatus`, it never causes a render. */
+export function useSyncRequest({ ownerId, testId }: ParticipationKey): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => void queryClient.invalidateQueries({ queryKey: getSyncQueryKey({ ownerId, testId }) }),
+    [queryClient, ownerId, testId]
+  );
+}
+
 /** Observes the query that `ParticipationSync` owns, without replacing its options. */
 export function useSyncStatus({ ownerId, testId }: ParticipationKey): SyncStatus {
   const queryClient = useQueryClient();
@@ -25,9 +34,6 @@ export function useSyncStatus({ ownerId, testId }: ParticipationKey): SyncStatus
   const state = useSyncExternalStore(subscribe, () =>
     queryClient.getQueryState(getSyncQueryKey({ ownerId, testId }))
   );
-  const requestSync = useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: getSyncQueryKey({ ownerId, testId }) }),
-    [queryClient, ownerId, testId]
-  );
+  const requestSync = useSyncRequest({ ownerId, testId });
   return { error: state?.error ?? null, isSyncing: state?.fetchStatus === 'fetching', requestSync };
 }

@@ -3,43 +3,38 @@ import type { ReactElement } from 'react';
 
 import { BackButton, EmptyState, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
 import { useOwnerId } from '../../session/sessionStore';
-import { QueuedSubmission } from '../components/QueuedSubmission';
+import { FinishedTest } from '../components/FinishedTest';
 import { RunningTest } from '../components/RunningTest';
-import { SubmissionOutcome } from '../components/SubmissionOutcome';
-import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useSyncRequest } from '../hooks/useSyncStatus';
 import { useParticipation } from '../participationStore';
 
 export function ParticipationScreen({ testId }: { testId: string }): ReactElement {
   const participation = useParticipation(testId);
-  const { requestSync } = useSyncStatus({ ownerId: useOwnerId(), testId });
+  const requestSync = useSyncRequest({ ownerId: useOwnerId(), testId });
   useFocusEffect(requestSync);
 
-  if (participation?.status === 'running') {
-    return <RunningTest participation={participation} />;
-  }
-  if (participation) {
+  if (!participation) {
     return (
       <Screen>
-        <ScreenHeader title={participation.title} leading={<BackButton icon="x" label="Close" />} />
-        {participation.status === 'queued' ? (
-          <QueuedSubmission participation={participation} />
-        ) : (
-          <SubmissionOutcome participation={participation} />
-        )}
+        <ScreenHeader title="Test" leading={<BackButton />} />
+        <ScreenBody>
+          <EmptyState
+            icon="search"
+            title="This test is not on this phone"
+            message="Enter its code to take it, or to see your result."
+            action={{ label: 'Join a test', onPress: () => router.replace('/join') }}
+          />
+        </ScreenBody>
       </Screen>
     );
   }
   return (
     <Screen>
-      <ScreenHeader title="Test" leading={<BackButton />} />
-      <ScreenBody>
-        <EmptyState
-          icon="search"
-          title="This test is not on this phone"
-          message="Enter its code to take it, or to see your result."
-          action={{ label: 'Join a test', onPress: () => router.replace('/join') }}
-        />
-      </ScreenBody>
+      {participation.status === 'running' ? (
+        <RunningTest participation={participation} />
+      ) : (
+        <FinishedTest participation={participation} />
+      )}
     </Screen>
   );
 }

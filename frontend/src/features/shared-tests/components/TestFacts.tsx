@@ -4,20 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { Fact, Row } from '../../../components/ui';
-import { formatCount } from '../../../formatting/formatCount';
-import { formatLanguages } from '../../../formatting/formatLanguages';
-import { formatTimeLimit } from '../testText';
+import { listTestFacts } from '../../participation/testFacts';
 
 export function TestFacts({ test }: { test: Test }): ReactElement {
   return (
     <Row canWrap style={styles.facts}>
-      <Fact icon="list" label={formatCount(test.count, 'task')} />
-      <Fact icon="clock" label={formatTimeLimit(test.timeLimitMin)} />
-      <Fact icon="code" label={formatLanguages(test.langs)} />
+      {listTestFacts(test).map(fact => (
+        <Fact key={fact.icon} {...fact} />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  facts: { columnGap: SPACING.md, rowGap: SPACING.sm },
 });

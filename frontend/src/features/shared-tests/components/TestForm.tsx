@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { LeaveGuard } from '../../../components/LeaveGuard';
 import { BackButton, Fact, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
-import { DiscardChangesGuard } from './DiscardChangesGuard';
 import {
   ClosingField,
   LanguagesField,
@@ -50,7 +50,7 @@ export function TestForm({
     saveMutation.mutate(settings);
   });
 
-  // `onSaved` navigates, so it has to run after the render that disables DiscardChangesGuard.
+  // `onSaved` navigates, so it has to run after the render that disables LeaveGuard.
   const reportSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (savedTest) {
@@ -85,7 +85,14 @@ export function TestForm({
         isSaving={saveMutation.isPending}
         onSave={() => void submitForm()}
       />
-      <DiscardChangesGuard hasChanges={formState.isDirty && !savedTest} />
+      <LeaveGuard
+        isEnabled={formState.isDirty && !savedTest}
+        title="Discard your changes?"
+        message="What you entered here has not been saved, and will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+      />
     </Screen>
   );
 }
