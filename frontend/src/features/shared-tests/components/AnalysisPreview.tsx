@@ -1,10 +1,10 @@
 import { summarizeResults, type TaskSummary, type TestResults } from '@dry-run/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
-import { Card, Column, Icon, Text, Touchable } from '../../../components/ui';
+import { Card, Column, Icon, Text, Touchable, useThemeColors } from '../../../components/ui';
 import { describeCommonMisconception } from '../resultText';
 import { TaskChart } from './TaskChart';
 
@@ -12,13 +12,15 @@ function countAffectedStudents(task: TaskSummary): number {
   return task.commonMisconception?.studentCount ?? 0;
 }
 
-/** Describes the misconception that the most students showed in one task. */
-function describeTopMisconception(tasks: readonly TaskSummary[]): string | null {
+/** Describes the misconception that the most students showed in one task, if there is any. */
+function describeTopMisconception(tasks: readonly TaskSummary[]): string {
   const [topTask] = [...tasks].sort(
     (left, right) => countAffectedStudents(right) - countAffectedStudents(left)
   );
   const description = topTask && describeCommonMisconception(topTask);
-  return description ? `Task ${topTask.taskNumber}: ${description}` : null;
+  return description
+    ? `Task ${topTask.taskNumber}: ${description}`
+    : 'See the hardest tasks and topics';
 }
 
 interface AnalysisPreviewProps {
@@ -29,18 +31,26 @@ interface AnalysisPreviewProps {
 export const AnalysisPreview = memo(function AnalysisPreview({
   results,
 }: AnalysisPreviewProps): ReactElement {
-  const { tasks } = summarizeResults(results);
+  const colors = useThemeColors();
+  const { test, isDiagnosisPending } = results;
+  const { tasks } = summarizeResults({ tasks: results.tasks, submissions: results.submissions });
   return (
     <TaskChart tasks={tasks}>
-      <Touchable onPress={() => router.navigate(`/tests/${results.test.id}/analysis`)}>
+      <Touchable onPress={() => router.navigate(`/tests/${test.id}/analysis`)}>
         <Card color="warningTint" style={styles.link}>
-          <Icon name="alert-circle" size={18} color="warning" />
+          {isDiagnosisPending ? (
+            <ActivityIndicator aria-hidden color={colors.warning} />
+          ) : (
+            <Icon name="alert-circle" color="warning" />
+          )}
           <Column isFlexible>
             <Text variant="label" color="warning">
               What went wrong
             </Text>
             <Text variant="small" color="warning">
-              {describeTopMisconception(tasks) ?? 'See the hardest tasks and topics'}
+              {isDiagnosisPending
+                ? 'Still finding the common mistakes…'
+                : describeTopMisconception(tasks)}
             </Text>
           </Column>
           <Icon name="chevron-right" color="warning" />

@@ -16,6 +16,7 @@ import {
   IconTile,
   ListGroup,
   ListRow,
+  Notice,
   ProgressRing,
   Row,
   SectionHeader,
@@ -125,6 +126,14 @@ export const AnalysisSections = memo(function AnalysisSections({
         ))}
       </ListGroup>
       <SectionHeader title="Tasks, hardest first" />
+      {results.isDiagnosisPending && (
+        <Notice
+          tone="accent"
+          icon="search"
+          title="Still finding the common mistakes"
+          message="The marks will not change. The mistakes under each task fill in by themselves."
+        />
+      )}
       <ListGroup>
         {sortByCorrectPercent(tasks).map(task => (
           <TaskRow key={task.taskId} results={results} task={task} />

@@ -1,28 +1,24 @@
-import type { Test } from '@dry-run/domain';
+import type { TestResults } from '@dry-run/domain';
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '../../../components/ui';
 import { RequestErrorNotice } from '../../session/components/RequestError';
 import { useDismissOnBlur } from '../hooks/useDismissOnBlur';
 import { useUpdateTest } from '../hooks/useTestMutations';
-import { describeWorkingCount } from '../testText';
+import { describeClosing } from '../testText';
 
 interface CloseTestDialogProps {
-  test: Test;
+  results: TestResults;
   onDismiss: () => void;
 }
 
-export function CloseTestDialog({ test, onDismiss }: CloseTestDialogProps): ReactElement {
-  const update = useUpdateTest(test);
+export function CloseTestDialog({ results, onDismiss }: CloseTestDialogProps): ReactElement {
+  const update = useUpdateTest(results.test);
   useDismissOnBlur(onDismiss);
-  const consequence =
-    test.workingCount === 0
-      ? 'Nobody else will be able to join.'
-      : 'They will be marked on the answers saved so far.';
   return (
     <ConfirmDialog
       title="Close this test?"
-      message={`${describeWorkingCount(test.workingCount)} ${consequence} A closed test cannot be reopened.`}
+      message={`${describeClosing(results)} A closed test cannot be reopened.`}
       confirmLabel="Close now"
       cancelLabel="Keep open"
       isDestructive

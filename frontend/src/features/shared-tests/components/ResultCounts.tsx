@@ -13,13 +13,13 @@ import {
   StatTile,
   Touchable,
 } from '../../../components/ui';
-import { formatCount } from '../../../formatting/formatCount';
 import { formatPercent } from '../resultText';
+import { describeTimedOutStudents } from '../testText';
 
 /** The class's totals. The middle one opens the students who have no submission. */
 export function ResultCounts({ results }: { results: TestResults }): ReactElement {
   const { test, participants } = results;
-  const timedOutCount = participants.filter(({ status }) => status === 'timed-out').length;
+  const timedOutText = describeTimedOutStudents(results);
   const pendingStat =
     test.state === 'closed'
       ? { value: String(participants.length), label: 'missing' }
@@ -51,12 +51,12 @@ export function ResultCounts({ results }: { results: TestResults }): ReactElemen
           <StatTile value={formatPercent(test.averagePercent)} label="average" />
         </Row>
       </Row>
-      {timedOutCount > 0 && (
+      {timedOutText !== null && (
         <ListGroup>
           <ListRow
             leading={<IconTile icon="clock" tone="warning" />}
-            title={`Time ran out for ${formatCount(timedOutCount, 'student')}`}
-            subtitle="Their answers have not arrived yet"
+            title={timedOutText}
+            subtitle="Not submitted yet"
             onPress={openParticipants}
           />
         </ListGroup>

@@ -33,11 +33,17 @@ export function ResultsFooter({ results }: { results: TestResults }): ReactEleme
               onPress={gradebookExport.mutate}
             />
           )}
-          {isOpen && <Button label="Close test" onPress={() => setIsConfirmingClose(true)} />}
+          {isOpen && (
+            <Button
+              label="Close test"
+              variant={hasSubmissions ? 'primary' : 'secondary'}
+              onPress={() => setIsConfirmingClose(true)}
+            />
+          )}
         </ButtonRow>
       </ScreenFooter>
       {isOpen && isConfirmingClose && (
-        <CloseTestDialog test={results.test} onDismiss={() => setIsConfirmingClose(false)} />
+        <CloseTestDialog results={results} onDismiss={() => setIsConfirmingClose(false)} />
       )}
     </>
   );

@@ -23,8 +23,9 @@ import {
 } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
 import { useServices } from '../../../services/services';
+import { formatTimeLimit } from '../../participation/testFacts';
 import { formatInvitation } from '../invitation';
-import { describeClosing, formatTimeLimit } from '../testText';
+import { describeClosingTime } from '../testText';
 import { JoinCodeText, JoinQrCode } from './JoinCodeDisplay';
 
 const QR_CODE_WIDTH = 232;
@@ -123,7 +124,7 @@ export function ShareTab({ test }: { test: Test }): ReactElement {
             onPress={() => router.navigate(`/tests/${test.id}/print`)}
           />
         </ListGroup>
-        {test.state !== 'draft' && <Fact icon="calendar" label={describeClosing(test)} />}
+        {test.state !== 'draft' && <Fact icon="calendar" label={describeClosingTime(test)} />}
         <Fact
           icon="info"
           label="Everything you share carries the attribution notice and a link to the app’s install page."

@@ -1,13 +1,13 @@
 import type { Submission } from '@dry-run/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../../../constants/layout';
-import { ListRow, Row, Text } from '../../../components/ui';
+import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
+import { ListRow, Text } from '../../../components/ui';
 import { formatDuration } from '../../../formatting/formatDuration';
 import { listSubmissionRemarks } from '../resultText';
 import { StudentAvatar } from './StudentAvatar';
+import { StudentDetails } from './StudentDetails';
 
 interface SubmissionRowProps {
   submission: Submission;
@@ -25,21 +25,10 @@ export const SubmissionRow = memo(function SubmissionRow({
       aria-label={[displayName, `${score} of ${total}`, duration, ...remarks].join(', ')}
       leading={<StudentAvatar displayName={displayName} />}
       title={displayName}
-      subtitle={
-        <Row canWrap style={styles.details}>
-          <Text variant="caption" color="secondaryText">
-            {duration}
-          </Text>
-          {remarks.map(remark => (
-            <Text key={remark} variant="caption" color="warning">
-              {remark}
-            </Text>
-          ))}
-        </Row>
-      }
+      subtitle={<StudentDetails summary={duration} remarks={remarks} />}
       trailing={
-        <Text variant="small" color="secondaryText">
-          <Text variant="heading" font="bold">
+        <Text variant="small" color="secondaryText" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
+          <Text variant="heading" font="bold" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}>
             {score}
           </Text>
           {` / ${total}`}
@@ -48,8 +37,4 @@ export const SubmissionRow = memo(function SubmissionRow({
       onPress={() => router.navigate(`/tests/${testId}/submissions/${id}`)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  details: { columnGap: SPACING.sm },
 });

@@ -1,38 +1,39 @@
 import type { TaskSummary } from '@dry-run/domain';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getScoreColor } from '../../../../constants/colors';
-import { SPACING } from '../../../../constants/layout';
-import { Card, Column, Row, Text, useThemeColors } from '../../../components/ui';
+import { Card, Row, Text, useThemeColors } from '../../../components/ui';
 import { formatPercent } from '../resultText';
 
 /** The most bars whose two-digit labels fit side by side on a 320-point screen. */
-const MAX_BARS_PER_ROW = 15;
-const SINGLE_ROW_HEIGHT = 68;
-const WRAPPED_ROW_HEIGHT = 40;
+const MAX_LABELED_BAR_COUNT = 15;
+/** With more bars, only the first and the multiples of this number have a label. */
+const DENSE_LABEL_INTERVAL = 5;
+const BAR_HEIGHT = 68;
+const LABEL_HEIGHT = 18;
 
 interface BarProps {
   task: TaskSummary;
-  width: DimensionValue;
-  height: number;
+  isDense: boolean;
 }
 
-function Bar({ task, width, height }: BarProps): ReactElement {
+function Bar({ task: { taskNumber, correctPercent }, isDense }: BarProps): ReactElement {
   const colors = useThemeColors();
+  const hasLabel = !isDense || taskNumber === 1 || taskNumber % DENSE_LABEL_INTERVAL === 0;
   const valueStyle = {
-    height: (height * task.correctPercent) / 100,
-    backgroundColor: colors[getScoreColor(task.correctPercent)],
+    height: (BAR_HEIGHT * correctPercent) / 100,
+    backgroundColor: colors[getScoreColor(correctPercent)],
   };
   return (
-    <Column style={{ width }}>
-      <View style={[styles.track, { height, backgroundColor: colors.fill }]}>
-        <View style={[styles.value, valueStyle]} />
-      </View>
-      <Text color="secondaryText" allowFontScaling={false} isCentered style={styles.label}>
-        {task.taskNumber}
-      </Text>
-    </Column>
+    <View style={[styles.track, { backgroundColor: colors.fill }]}>
+      <View style={[styles.value, valueStyle]} />
+      {hasLabel && (
+        <Text color="secondaryText" allowFontScaling={false} isCentered style={styles.label}>
+          {taskNumber}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -40,13 +41,9 @@ interface TaskChartProps extends PropsWithChildren {
   tasks: readonly TaskSummary[];
 }
 
-/** A numbered bar per task. A long test wraps into rows of equal length, above `children`. */
+/** A bar per task, above `children`. */
 export function TaskChart({ tasks, children }: TaskChartProps): ReactElement {
-  const rowCount = Math.ceil(tasks.length / MAX_BARS_PER_ROW);
-  const barsPerRow = Math.ceil(tasks.length / rowCount);
-  // Rounded down, so that a rounding error cannot push a row's last bar onto the next row.
-  const widthPercent = Math.floor(10000 / barsPerRow - 1) / 100;
-  const height = rowCount === 1 ? SINGLE_ROW_HEIGHT : WRAPPED_ROW_HEIGHT;
+  const isDense = tasks.length > MAX_LABELED_BAR_COUNT;
   const description = tasks
     .map(task => `Task ${task.taskNumber}: ${formatPercent(task.correctPercent)}`)
     .join(', ');
@@ -55,9 +52,14 @@ export function TaskChart({ tasks, children }: TaskChartProps): ReactElement {
       <Text role="heading" variant="heading">
         Correct answers by task
       </Text>
-      <Row accessible role="img" aria-label={description} canWrap style={styles.bars}>
+      <Row
+        accessible
+        role="img"
+        aria-label={description}
+        style={[styles.bars, isDense && styles.denseBars]}
+      >
         {tasks.map(task => (
-          <Bar key={task.taskId} task={task} width={`${widthPercent}%`} height={height} />
+          <Bar key={task.taskId} task={task} isDense={isDense} />
         ))}
       </Row>
       {children}
@@ -66,8 +68,22 @@ export function TaskChart({ tasks, children }: TaskChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bars: { rowGap: SPACING.sm, marginHorizontal: -2 },
-  track: { justifyContent: 'flex-end', marginHorizontal: 2, borderRadius: 4 },
-  value: { minHeight: 3, borderRadius: 4 },
-  label: { fontSize: 10, lineHeight: 18 },
+  bars: { justifyContent: 'space-around', gap: 4, paddingBottom: LABEL_HEIGHT },
+  denseBars: { gap: 2 },
+  track: {
+    flex: 1,
+    maxWidth: 32,
+    height: BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: 4,
+  },
+  value: { alignSelf: 'stretch', minHeight: 3, borderRadius: 4 },
+  label: {
+    position: 'absolute',
+    top: BAR_HEIGHT,
+    width: 20,
+    fontSize: 10,
+    lineHeight: LABEL_HEIGHT,
+  },
 });

@@ -125,29 +125,32 @@ export function TimeLimitField({ control }: FieldProps): ReactElement {
   const { field } = useController({ control, name: 'timeLimitMin' });
   const isTimed = field.value > 0;
   return (
-    <ListGroup>
-      <SwitchRow
-        title="Time limit"
-        subtitle={isTimed ? 'Each student’s timer starts when they do' : 'No limit'}
-        isOn={isTimed}
-        onChange={isOn => field.onChange(isOn ? DEFAULT_TIME_LIMIT_MIN : 0)}
-      />
-      {isTimed && (
-        <ListRow
-          title="Minutes"
-          subtitle={`From ${MIN_TIME_LIMIT_MIN} to ${MAX_TIME_LIMIT_MIN}`}
-          trailing={
-            <Stepper
-              unit="minutes"
-              value={field.value}
-              min={MIN_TIME_LIMIT_MIN}
-              max={MAX_TIME_LIMIT_MIN}
-              onChange={field.onChange}
-            />
-          }
+    <>
+      <SectionHeader title="Time" />
+      <ListGroup>
+        <SwitchRow
+          title="Time limit"
+          subtitle={isTimed ? 'Each student’s timer starts when they do' : 'No limit'}
+          isOn={isTimed}
+          onChange={isOn => field.onChange(isOn ? DEFAULT_TIME_LIMIT_MIN : 0)}
         />
-      )}
-    </ListGroup>
+        {isTimed && (
+          <ListRow
+            title="Minutes"
+            subtitle={`From ${MIN_TIME_LIMIT_MIN} to ${MAX_TIME_LIMIT_MIN}`}
+            trailing={
+              <Stepper
+                unit="minutes"
+                value={field.value}
+                min={MIN_TIME_LIMIT_MIN}
+                max={MAX_TIME_LIMIT_MIN}
+                onChange={field.onChange}
+              />
+            }
+          />
+        )}
+      </ListGroup>
+    </>
   );
 }
 

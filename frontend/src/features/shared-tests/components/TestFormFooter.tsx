@@ -38,9 +38,7 @@ export function TestFormFooter({
   });
   const unavailableTopics =
     langs.length === 0 ? [] : findUnavailableTopics({ topics, langs, difficulty });
-  const invalidLabels = VALIDATED_FIELDS.filter(({ name }) => errors[name]).map(
-    ({ label }) => label
-  );
+  const firstInvalidField = VALIDATED_FIELDS.find(({ name }) => errors[name]);
   return (
     <ScreenFooter>
       {!isKeyboardVisible && (
@@ -49,9 +47,7 @@ export function TestFormFooter({
           <UnavailableTopicsNotice selectedTopics={topics} unavailableTopics={unavailableTopics} />
         </>
       )}
-      {invalidLabels.length > 0 && (
-        <FieldError message={`Check ${invalidLabels.join(' and ')} above`} />
-      )}
+      {firstInvalidField && <FieldError message={`Check ${firstInvalidField.label} above`} />}
       <Button
         label="Save"
         isDisabled={topics.length > 0 && unavailableTopics.length === topics.length}

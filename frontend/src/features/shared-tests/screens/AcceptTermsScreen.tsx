@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { StepHeading } from '../../../components/StepHeading';
 import { TermsList } from '../../../components/TermsList';
 import {
   BackButton,
   Button,
-  Column,
   Fact,
   Screen,
   ScreenBody,
   ScreenFooter,
   ScreenHeader,
   StorageErrorNotice,
-  Text,
 } from '../../../components/ui';
 import { useSaveProfile } from '../../preferences/profileStore';
 
@@ -21,12 +20,9 @@ export function AcceptTermsScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Terms of use" leading={<BackButton />} />
       <ScreenBody>
-        <Column gap="xs">
-          <Text role="heading" variant="display">
-            Before your first test
-          </Text>
-          <Text color="secondaryText">Tasks from Dry Run come with three conditions.</Text>
-        </Column>
+        <StepHeading title="Before your first test">
+          Tasks from Dry Run come with three conditions.
+        </StepHeading>
         <TermsList />
         <Fact icon="link" label="The app adds the link to everything you share, copy or print." />
       </ScreenBody>

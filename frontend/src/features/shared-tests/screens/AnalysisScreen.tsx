@@ -19,7 +19,7 @@ export function AnalysisScreen({ test }: { test: Test }): ReactElement {
           <ScreenBody {...pullToRefresh}>
             <ReloadErrorNotice query={resultsQuery} />
             {results.submissions.length === 0 ? (
-              <NoSubmissions state={test.state} />
+              <NoSubmissions test={test} />
             ) : (
               <AnalysisSections results={results} />
             )}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../../constants/layout';
 import {
   BackButton,
-  Badge,
   Column,
   EmptyState,
   Fact,
@@ -14,18 +13,22 @@ import {
   ProgressBar,
   Screen,
   ScreenHeader,
-  Text,
 } from '../../../components/ui';
 import { RemoteContent } from '../components/RemoteContent';
 import { RemoteList } from '../components/RemoteList';
 import { StudentAvatar } from '../components/StudentAvatar';
+import { StudentDetails } from '../components/StudentDetails';
 import { useResults } from '../hooks/useResults';
 import { sortByName } from '../studentOrder';
 
-const STATUS_LABELS = { 'timed-out': 'Time ran out', 'not-submitted': 'Not submitted' };
+const STATUS_REMARKS: Record<Participant['status'], string[]> = {
+  working: [],
+  'timed-out': ['Time ran out'],
+  'not-submitted': ['Not submitted'],
+};
 
 const OPEN_TEXTS = {
-  heading: 'Still working',
+  heading: 'Yet to submit',
   note: 'Anyone who has not submitted when the test closes is marked on their saved answers.',
   emptyTitle: 'Nobody is working right now',
   emptyMessage: 'Students appear here from the moment they start until they submit.',
@@ -48,12 +51,12 @@ function ParticipantRow({ participant, taskCount }: ParticipantRowProps): ReactE
     <ListRow
       leading={<StudentAvatar displayName={displayName} />}
       title={displayName}
-      badge={status !== 'working' && <Badge label={STATUS_LABELS[status]} tone="warning" />}
       subtitle={
         <Column gap="xs" style={styles.progress}>
-          <Text variant="caption" color="secondaryText">
-            {answeredCount} of {taskCount} answered
-          </Text>
+          <StudentDetails
+            summary={`${answeredCount} of ${taskCount} answered`}
+            remarks={STATUS_REMARKS[status]}
+          />
           <ProgressBar percent={(100 * answeredCount) / taskCount} color="scoreMedium" />
         </Column>
       }

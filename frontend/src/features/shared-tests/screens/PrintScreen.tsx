@@ -47,6 +47,10 @@ export function PrintScreen({ test }: { test: Test }): ReactElement {
         <PaperPicture isAnswerKey={documentKind === 'answerKey'} sheetCount={variantCount} />
         <ListGroup>
           <ListRow
+            title={test.title}
+            subtitle={`${formatCount(test.count, 'task')}. Each variant has its own numbers and order.`}
+          />
+          <ListRow
             title="Variants"
             subtitle={`From 1 to ${MAX_VARIANT_COUNT}`}
             trailing={
@@ -58,10 +62,6 @@ export function PrintScreen({ test }: { test: Test }): ReactElement {
                 onChange={setVariantCount}
               />
             }
-          />
-          <ListRow
-            title={test.title}
-            subtitle={`${formatCount(test.count, 'task')}, with other numbers and another order in each variant`}
           />
         </ListGroup>
         <Fact

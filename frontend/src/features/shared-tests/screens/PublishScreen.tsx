@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import {
   BackButton,
   Button,
+  DoubleTapGuard,
   Fact,
   navigateBack,
   Screen,
@@ -33,12 +34,14 @@ export function PublishScreen({ test }: { test: Test }): ReactElement {
       </ScreenBody>
       <ScreenFooter>
         {update.isError && <RequestErrorNotice error={update.error} />}
-        <Button
-          label="Publish now"
-          leadingIcon="send"
-          isLoading={update.isPending}
-          onPress={() => update.mutate({ state: 'open', openUntil }, { onSuccess: navigateBack })}
-        />
+        <DoubleTapGuard>
+          <Button
+            label="Publish now"
+            leadingIcon="send"
+            isLoading={update.isPending}
+            onPress={() => update.mutate({ state: 'open', openUntil }, { onSuccess: navigateBack })}
+          />
+        </DoubleTapGuard>
       </ScreenFooter>
     </Screen>
   );

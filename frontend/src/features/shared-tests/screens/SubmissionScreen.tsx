@@ -1,12 +1,14 @@
 import type { Test } from '@dry-run/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   BackButton,
   Badge,
   Fact,
   ListGroup,
+  Row,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -18,6 +20,19 @@ import { ScoreCard } from '../../result/components/ScoreCard';
 import { RemoteContent } from '../components/RemoteContent';
 import { useSubmission } from '../hooks/useSubmission';
 import { listSubmissionRemarks } from '../resultText';
+
+function RemarkBadges({ remarks }: { remarks: readonly string[] }): ReactElement | null {
+  if (remarks.length === 0) {
+    return null;
+  }
+  return (
+    <Row gap="xs" canWrap style={styles.remarks}>
+      {remarks.map(remark => (
+        <Badge key={remark} label={remark} tone="warning" />
+      ))}
+    </Row>
+  );
+}
 
 interface SubmissionScreenProps {
   test: Test;
@@ -44,9 +59,7 @@ export function SubmissionScreen({ test, submissionId }: SubmissionScreenProps):
               durationSec={submission.durationSec}
             >
               <Fact icon="calendar" label={formatDateTime(submission.submittedAt)} />
-              {listSubmissionRemarks(submission).map(remark => (
-                <Badge key={remark} label={remark} tone="warning" />
-              ))}
+              <RemarkBadges remarks={listSubmissionRemarks(submission)} />
             </ScoreCard>
             <SectionHeader title="Answers" />
             <ListGroup>
@@ -71,3 +84,7 @@ export function SubmissionScreen({ test, submissionId }: SubmissionScreenProps):
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  remarks: { alignSelf: 'stretch' },
+});

@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { Button, EmptyState, Screen, ScreenBody, ScreenHeader, Text } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  SectionHeader,
+} from '../../../components/ui';
 import { JoinTestCard } from '../../participation/components/JoinTestCard';
 import { useSession } from '../../session/sessionStore';
 import { RemotePlaceholder } from '../components/RemoteContent';
@@ -19,9 +26,7 @@ function ListIntroduction(): ReactElement {
   return (
     <>
       <JoinTestCard />
-      <Text role="heading" variant="heading">
-        Your tests
-      </Text>
+      <SectionHeader title="Your tests" />
     </>
   );
 }
