@@ -1,148 +1,135 @@
+import type { TestCreation } from '@dry-run/domain';
+import type { Page } from '@playwright/test';
+
+import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
+import { getButton, openTab } from '../e2e/steps/learner';
 import { completeSignIn } from '../e2e/steps/signIn';
-import {
-  enterAnswers,
-  enterJoinCode,
-  joinAndSubmit,
-  joinTest,
-  submitTest,
-} from '../e2e/steps/takeTest';
-import { test } from '../e2e/support/fixtures';
+import { enterAnswers, joinTest, submitTest } from '../e2e/steps/takeTest';
+import { expect, test } from '../e2e/support/fixtures';
+import type { TestBackend } from '../support/testBackend';
 import { captureScreen } from './support/captureScreen';
+import { captureWhenVisible } from './support/captureWhenVisible';
+import { LONG_TITLE } from './support/longestTexts';
+import { stallRequests } from './support/stallRequests';
 
-const LONG_TITLE =
-  'End-of-term check on loops, conditions and two-dimensional arrays for class 9B-2';
-const LONG_NAME = 'Student 01 of the Thursday evening group';
-
-test('join', async ({ backend, device, page }) => {
-  const published = await backend.publishTest();
-  await published.closeTest();
-  await enterJoinCode(page, '');
-  await captureScreen(page, 'join-empty');
-
-  await page.getByRole('button', { name: 'Scan QR code' }).click();
-  await page.getByLabel('QR code text').fill('https://example.com/menu');
-  await page.getByRole('button', { name: 'Simulate scan' }).click();
-  await captureScreen(page, 'join-scan');
-
-  await page.getByRole('button', { name: 'Type the code instead' }).click();
-  await page.getByLabel('Join code').fill(published.test.joinCode);
-  await page.getByText('This test is closed').waitFor();
-  await captureScreen(page, 'join-closed');
-
-  await device.setConnected(false);
-  await page.getByLabel('Join code').fill('K7M4QX');
-  await page.getByText('Connection needed', { exact: true }).waitFor();
-  await captureScreen(page, 'join-offline');
-});
-
-test('start', async ({ backend, page }) => {
+async function startTest(page: Page, backend: TestBackend, settings: Partial<TestCreation> = {}) {
   const published = await backend.publishTest({
-    title: LONG_TITLE,
-    topics: ['conditions', 'for-loop', 'arrays-2d'],
-    langs: ['py', 'cpp'],
-    timeLimitMin: 20,
-    openUntil: backend.clock.getTimestampIn({ minutes: 3000 }),
+    title: 'Loops check, 9B',
+    topics: ['for-loop', 'while-loop', 'loops-with-conditions'],
+    ...settings,
   });
-  await enterJoinCode(page, published.test.joinCode);
-  await page.getByText(LONG_TITLE).waitFor();
-  await captureScreen(page, 'join-signed-out');
-
-  await page.getByRole('button', { name: 'Sign in to start' }).click();
-  await completeSignIn(page, backend, 'student@example.com');
-  await page.getByLabel('Display name').fill(LONG_NAME);
-  await captureScreen(page, 'join-start');
-});
+  await joinTest(page, backend, { joinCode: published.test.joinCode, email: STUDENT_EMAIL });
+  const expectedAnswers = published.tasks.map(task => task.expected);
+  return {
+    ...published,
+    path: `/participations/${published.test.id}`,
+    answerTasks: (taskCount: number) => enterAnswers(page, expectedAnswers.slice(0, taskCount)),
+    waitForSavedAnswers: (answeredCount: number) =>
+      expect.poll(published.getResults).toMatchObject({ participants: [{ answeredCount }] }),
+  };
+}
 
 test('running test', async ({ backend, page }) => {
-  const published = await backend.publishTest({ title: 'Loops check, 9B', timeLimitMin: 20 });
-  await joinTest(page, backend, published.test);
-  await enterAnswers(
-    page,
-    published.tasks.slice(0, 4).map(task => task.expected)
-  );
-  await page.getByRole('button', { name: 'Previous task' }).click();
+  const { answerTasks } = await startTest(page, backend, { timeLimitMin: 20 });
+  await answerTasks(4);
+  await getButton(page, 'Previous task').click();
   await captureScreen(page, 'participation-task');
 
-  await page.getByRole('button', { name: 'All tasks' }).click();
+  await getButton(page, 'All tasks').click();
   await captureScreen(page, 'participation-overview');
 
-  await page.getByRole('button', { name: 'Submit test' }).click();
+  await getButton(page, 'Submit test').click();
   await captureScreen(page, 'participation-submit');
+
+  await stallRequests(page, '**/submissions');
+  await getButton(page, 'Submit').click();
+  await captureWhenVisible(page, 'Sending your answers', 'participation-sending');
 });
 
 test('delivered test', async ({ backend, page }) => {
-  const published = await backend.publishTest({ title: 'Loops check, 9B' });
-  const answers = published.tasks.slice(0, 4).map(task => task.expected);
-  await joinAndSubmit(page, backend, { joinCode: published.test.joinCode, answers });
-  await page.getByText('Check now').waitFor();
-  await captureScreen(page, 'participation-hidden');
+  const { answerTasks, closeTest } = await startTest(page, backend);
+  await answerTasks(4);
+  await submitTest(page);
+  await captureWhenVisible(page, 'Check now', 'participation-hidden');
 
-  await page.getByRole('button', { name: /^Task 1,/ }).click();
+  await getButton(page, /^Task 1,/).click();
   await captureScreen(page, 'participation-own-answer');
 
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await published.closeTest();
-  await page.getByText('Check now').click();
-  await page.getByText('Wrong tasks').waitFor();
-  await captureScreen(page, 'participation-revealed');
+  await closeTest();
+  await getButton(page, 'Check now').click();
+  await captureWhenVisible(page, 'Wrong tasks', 'participation-revealed');
 });
 
 test('running test offline', async ({ backend, device, page }) => {
-  const published = await backend.publishTest({ title: LONG_TITLE, count: 50, timeLimitMin: 90 });
-  await joinTest(page, backend, published.test);
+  const settings = { title: LONG_TITLE, count: 50, timeLimitMin: 90 };
+  const { answerTasks } = await startTest(page, backend, settings);
   await device.setConnected(false);
-  await enterAnswers(page, [published.tasks[0].expected]);
-  await page.getByText('Answers are kept on this phone').waitFor();
-  await captureScreen(page, 'participation-task-offline');
+  await answerTasks(1);
+  await captureWhenVisible(page, 'saved on this phone', 'participation-task-offline');
 
-  await page.getByRole('button', { name: 'Leave test' }).click();
+  await getButton(page, 'Leave test').click();
   await captureScreen(page, 'participation-leave');
 
-  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+  await getButton(page, 'Leave').click();
   await captureScreen(page, 'home-running-test');
 });
 
-test('rejected test', async ({ backend, device, page }) => {
-  const published = await backend.publishTest({ title: LONG_TITLE });
-  await joinTest(page, backend, published.test);
-  await device.setConnected(false);
-  await enterAnswers(
-    page,
-    published.tasks.slice(0, 3).map(task => task.expected)
-  );
-  await submitTest(page);
-  await page.getByRole('heading', { name: 'Waiting to send' }).waitFor();
-  await captureScreen(page, 'participation-waiting');
+test('running test on a full phone', async ({ backend, page }) => {
+  const { answerTasks } = await startTest(page, backend);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+  await answerTasks(1);
+  await captureWhenVisible(page, 'Not saved on this phone', 'participation-storage-full');
+});
 
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('tab', { name: 'History' }).click();
+test('rejected test', async ({ backend, device, page }) => {
+  const { answerTasks, closeTest } = await startTest(page, backend, { title: LONG_TITLE });
+  await device.setConnected(false);
+  await answerTasks(3);
+  await submitTest(page);
+  await captureWhenVisible(page, /^Waiting to send/, 'participation-waiting');
+
+  await getButton(page, 'Done').click();
+  await openTab(page, 'History');
   await captureScreen(page, 'history-waiting-test');
 
   await page.getByRole('button', { name: LONG_TITLE }).click();
-  await published.closeTest();
+  await closeTest();
   await device.setConnected(true);
-  await page.getByText('This test is closed').waitFor();
-  await captureScreen(page, 'participation-rejected');
+  await captureWhenVisible(page, 'This test is closed', 'participation-rejected');
 });
 
-test('expired session during a test', async ({ backend, page }) => {
-  const published = await backend.publishTest({ timeLimitMin: 20 });
-  await joinTest(page, backend, {
-    joinCode: published.test.joinCode,
-    email: 'student@example.com',
-  });
-  const saveResponse = page.waitForResponse('**/participation/answers');
-  await enterAnswers(page, [published.tasks[0].expected]);
-  await saveResponse;
-  backend.clock.advanceBy({ days: 181 });
-  await submitTest(page);
-  await page.getByRole('heading', { name: 'Sign in to send' }).waitFor();
-  await captureScreen(page, 'participation-sign-in-needed');
+test('session that ends during a test', async ({ backend, page }) => {
+  const { answerTasks, closeTest, waitForSavedAnswers } = await startTest(page, backend);
+  await answerTasks(1);
+  await waitForSavedAnswers(1);
+  await backend.database.runQuery(
+    `DELETE FROM sessions WHERE user_id IN (SELECT user_id FROM participations)`
+  );
+  await getButton(page, 'Previous task').click();
+  await answerTasks(3);
+  await captureWhenVisible(page, 'Saved only on this phone', 'participation-task-signed-out');
 
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await completeSignIn(page, backend, 'student@example.com');
-  await page.getByText('Wrong tasks').waitFor();
-  await captureScreen(page, 'participation-graded-at-closing');
+  await submitTest(page);
+  await captureWhenVisible(page, /^Sign in to send$/, 'participation-sign-in-needed');
+
+  await closeTest();
+  await getButton(page, 'Sign in').click();
+  await completeSignIn(page, backend, STUDENT_EMAIL);
+  await captureWhenVisible(page, 'Wrong tasks', 'participation-partly-counted');
+});
+
+test('test that the teacher closes', async ({ backend, device, page }) => {
+  const { answerTasks, closeTest, path, waitForSavedAnswers } = await startTest(page, backend);
+  await answerTasks(3);
+  await waitForSavedAnswers(3);
+  await closeTest();
+  await device.launchApp(path);
+  await captureWhenVisible(page, 'Wrong tasks', 'participation-graded-at-closing');
 });
 
 test('test that is not on this phone', async ({ device, page }) => {
@@ -151,20 +138,21 @@ test('test that is not on this phone', async ({ device, page }) => {
 });
 
 test('timeout', async ({ backend, device, page }) => {
-  const published = await backend.publishTest({ timeLimitMin: 5 });
-  const path = `/participations/${published.test.id}`;
-  await joinTest(page, backend, published.test);
-  await enterAnswers(
-    page,
-    published.tasks.slice(0, 3).map(task => task.expected)
-  );
+  const openUntil = backend.clock.getTimestampIn({ minutes: 60 });
+  const { answerTasks, path } = await startTest(page, backend, { timeLimitMin: 5, openUntil });
+  await answerTasks(3);
   backend.clock.advanceBy({ minutes: 4 });
+  await page.clock.install();
   await device.launchApp(path);
   await page.getByRole('timer', { name: /^\d+ s left/ }).waitFor();
+  await stallRequests(page, `${backend.url}/**`);
   await captureScreen(page, 'participation-last-minute');
 
   backend.clock.advanceBy({ minutes: 1 });
+  await page.clock.fastForward('01:00');
+  await captureWhenVisible(page, 'Time is up', 'participation-time-up');
+
+  await page.unrouteAll();
   await device.launchApp(path);
-  await page.getByText('Time ran out').waitFor();
-  await captureScreen(page, 'participation-timeout');
+  await captureWhenVisible(page, 'Time ran out', 'participation-timeout');
 });
