@@ -1,15 +1,21 @@
-import { requestCode, signIn } from '../e2e/steps/signIn';
 import { completePractice } from '../e2e/steps/completePractice';
+import { requestCode, signIn } from '../e2e/steps/signIn';
 import { joinTest } from '../e2e/steps/takeTest';
 import { test } from '../e2e/support/fixtures';
 import { captureScreen } from './support/captureScreen';
 
 const LONG_EMAIL = 'student.with.a.long.address@secondary-school.example.com';
+const LONG_NAME = 'Student 01 of the Thursday evening group';
 
 test('sign-in', async ({ backend, page }) => {
   await completePractice(page, 'conditions');
   await page.getByRole('button', { name: 'Sign in' }).click();
   await captureScreen(page, 'sign-in-email');
+
+  await page.getByRole('textbox', { name: 'Email' }).fill('student@example');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByText('Enter an email address').waitFor();
+  await captureScreen(page, 'sign-in-invalid-email');
 
   await requestCode(page, LONG_EMAIL);
   const codeField = page.getByLabel('Sign-in code');
@@ -28,7 +34,7 @@ test('sign-in', async ({ backend, page }) => {
 
 test('account', async ({ backend, device, page }) => {
   const { joinCode } = (await backend.publishTest()).test;
-  await joinTest(page, backend, { joinCode, email: LONG_EMAIL });
+  await joinTest(page, backend, { joinCode, email: LONG_EMAIL, displayName: LONG_NAME });
   await device.launchApp('/settings');
   await captureScreen(page, 'account-signed-in');
 
@@ -47,8 +53,11 @@ test('expired session', async ({ backend, device, page }) => {
   await page.getByText('Sign in again').waitFor();
   await captureScreen(page, 'account-expired');
 
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureScreen(page, 'account-delete-expired');
+
   await device.setConnected(false);
-  await page.getByText('Sign in again').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign in' }).click();
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByText('Connection needed', { exact: true }).waitFor();
   await captureScreen(page, 'sign-in-offline');

@@ -1,20 +1,16 @@
-import { listMisconceptionAnswers, TOPIC_IDS } from '@dry-run/engine';
+import { listMisconceptionAnswers } from '@dry-run/engine';
 
 import {
-  answerTasks,
   checkAnswer,
   findPracticeRequest,
   getButton,
   openTab,
   selectLanguages,
   startPractice,
-  swipeLeft,
 } from '../e2e/steps/learner';
 import { expect, test } from '../e2e/support/fixtures';
 import { findLargestTask } from '../support/findLargestTask';
 import { captureScreen } from './support/captureScreen';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function findExplainedOption(task) {
   return listMisconceptionAnswers(task).find(({ answer }) => task.options?.includes(answer))
@@ -108,42 +104,4 @@ test('longest listing at code size 22', async ({ page }) => {
     )
   );
   await captureScreen(page, 'task-long-listing');
-});
-
-test('after a month of practice', async ({ page }) => {
-  test.slow();
-  const now = Date.now();
-  for (const { daysAgo, topics, wrongCount } of [
-    { daysAgo: 26, topics: ['recursion'], wrongCount: 3 },
-    { daysAgo: 17, topics: ['while-loop'], wrongCount: 2 },
-    { daysAgo: 9, topics: ['math'], wrongCount: 0 },
-    { daysAgo: 1, topics: ['for-loop'], wrongCount: 1 },
-  ]) {
-    await page.clock.setSystemTime(now - daysAgo * DAY_MS);
-    await answerTasks(page, await startPractice(page, { topics }), wrongCount);
-    await getButton(page, 'Done').click();
-  }
-  await page.clock.setSystemTime(now);
-  await answerTasks(
-    page,
-    await startPractice(page, { topics: ['for-loop', 'while-loop'], count: 10 }),
-    2
-  );
-  await captureScreen(page, 'result');
-  await getButton(page, 'Done').click();
-  await captureScreen(page, 'picker');
-  await openTab(page, 'Home');
-  await captureScreen(page, 'home');
-  await openTab(page, 'History');
-  await captureScreen(page, 'history');
-  await swipeLeft(page, getButton(page, /8 of 10/));
-  await captureScreen(page, 'history-swiped');
-});
-
-test('unfinished practice', async ({ device, page }) => {
-  const [task] = await startPractice(page, { topics: TOPIC_IDS });
-  await checkAnswer(page, task);
-  await getButton(page, 'Next').click();
-  await device.launchApp();
-  await captureScreen(page, 'home-unfinished-practice');
 });

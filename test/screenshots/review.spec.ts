@@ -6,8 +6,8 @@ import {
 } from '@dry-run/engine';
 
 import { isCellWrite, openPlayer, pressStep, storePreferences } from '../e2e/steps/tracePlayer';
-import { findLargestTask } from '../support/findLargestTask';
 import { expect, test } from '../e2e/support/fixtures';
+import { findLargestTask } from '../support/findLargestTask';
 import { captureScreen } from './support/captureScreen';
 
 function countArrayCells(task) {
