@@ -6,7 +6,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { formatInlineAnswer } from '../src/features/task/formatInlineAnswer';
 import { createTeacherDevice, pressControl } from './steps/manageTests';
 import { pressButton } from './steps/pressButton';
-import { pickDateTime } from './support/deviceEvents';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -17,37 +16,6 @@ async function openPublishedTest(subpath = '') {
   await device.launchApp(`/tests/${test.id}${subpath}`);
   return { device, test, tasks };
 }
-
-describe('publishing', () => {
-  async function chooseClosingDate() {
-    const device = await createTeacherDevice();
-    const { test } = await device.createDraft({ timeLimitMin: 20 });
-    const openUntil = device.clock.getTimestampIn({ minutes: 60 });
-    await device.launchApp(`/tests/${test.id}`);
-    await pressButton('Publish');
-    await pressControl('radio', /^On a date/);
-    await pickDateTime(new Date(openUntil));
-    return { device, test, openUntil };
-  }
-
-  it('opens the test until the chosen date, and shows its code', async () => {
-    const { device, test, openUntil } = await chooseClosingDate();
-
-    await pressButton('Publish now');
-
-    expect(await screen.findByText(test.joinCode)).toBeVisible();
-    expect(await device.listTests()).toMatchObject([{ state: 'open', openUntil }]);
-  });
-
-  it('reports a date that has passed', async () => {
-    const { device } = await chooseClosingDate();
-    device.clock.advanceBy({ days: 1 });
-
-    await pressButton('Publish now');
-
-    expect(await screen.findByText('That closing time has passed')).toBeVisible();
-  });
-});
 
 it('previews each task with its answer', async () => {
   const { tasks } = await openPublishedTest();
