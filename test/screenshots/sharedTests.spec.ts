@@ -1,7 +1,7 @@
 import { SAMPLE_SIGN_IN_CODE, TEACHER_EMAIL } from '../../dev/fakeApi/testLogins';
 import { getButton, openTab } from '../e2e/steps/learner';
 import { openFirstTestForm, openTest, openTestList } from '../e2e/steps/manageTests';
-import { expect, test } from '../e2e/support/fixtures';
+import { test } from '../e2e/support/fixtures';
 import { captureSkeleton, captureWhenVisible } from './support/captureWhenVisible';
 import { LONG_TITLE } from './support/longestTexts';
 import { stallRequests } from './support/stallRequests';
