@@ -18,12 +18,16 @@ export async function listRatingsAt(
   const resetAt = (await findReset(reader, ownerId))?.resetAt ?? null;
   let laterAnswers = await listRatedAnswers(reader, ownerId, cutoffs);
   let countedAnswers: RatedAnswer[] = [];
+  let ratings: TopicRating[] = [];
   const timeline: TopicRating[][] = [];
   for (const cutoff of cutoffs) {
     const newAnswers = laterAnswers.filter(answer => answer.recordedAt <= cutoff);
-    laterAnswers = laterAnswers.filter(answer => answer.recordedAt > cutoff);
-    countedAnswers = selectCountedAnswers([...countedAnswers, ...newAnswers], resetAt);
-    timeline.push(calculateTopicRatings(countedAnswers, resetAt));
+    if (newAnswers.length > 0) {
+      laterAnswers = laterAnswers.filter(answer => answer.recordedAt > cutoff);
+      countedAnswers = selectCountedAnswers([...countedAnswers, ...newAnswers], resetAt);
+      ratings = calculateTopicRatings(countedAnswers, resetAt);
+    }
+    timeline.push(ratings);
   }
   return timeline;
 }

@@ -9,6 +9,9 @@ import type { HistoryRow } from '../historyQueries';
 import { AttemptRow } from './AttemptRow';
 import { DeleteAttemptDialog } from './DeleteAttemptDialog';
 
+/** Below FlashList's default, because each off-screen row mounts two gesture detectors. */
+const DRAW_DISTANCE = 150;
+
 interface AttemptListProps {
   header: ReactElement;
   rows: readonly HistoryRow[];
@@ -39,6 +42,7 @@ export function AttemptList({ header, rows, onEndReached }: AttemptListProps): R
     <>
       <FlashList
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={row => row.attempt.id}
         renderItem={({ item, index }) => renderRow(item, index)}
         ListHeaderComponent={header}
