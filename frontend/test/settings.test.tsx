@@ -12,7 +12,7 @@ it('stores the display name without surplus spaces', async () => {
   await userEvent.paste(await screen.findByLabelText('Display name'), '  Student   01 ');
   await device.launchApp('/settings');
 
-  expect((await screen.findByLabelText('Display name')).props.value).toBe('Student 01');
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Student 01');
 });
 
 it('names the limit of a display name that is too long', async () => {
@@ -34,6 +34,18 @@ it.each([
   for (const text of texts) {
     await enterText('Display name', text);
   }
+  await device.launchApp('/settings');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Student 01');
+});
+
+it('retries a failed save of the display name when editing ends', async () => {
+  const device = await renderApp({ initialUrl: '/settings' });
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+  await enterText('Display name', 'Student 01');
+  await screen.findByText('Your name was not saved');
+
+  await fireEventAsync(screen.getByLabelText('Display name'), 'blur');
   await device.launchApp('/settings');
 
   expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Student 01');

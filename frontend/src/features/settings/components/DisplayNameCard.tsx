@@ -24,7 +24,9 @@ export function DisplayNameCard(): ReactElement {
   }
 
   function finishEditing(): void {
-    if (errorMessage === undefined && !saveProfile.isError) {
+    if (saveProfile.isError) {
+      saveProfile.mutate(saveProfile.variables);
+    } else if (errorMessage === undefined) {
       setEdit(null);
     }
   }
