@@ -10,8 +10,8 @@ import {
 import { getTopicScore } from '../rating/topicScore';
 
 const RECOMMENDATION_COUNT = 3;
-const WEAK_SCORE_LIMIT = 50;
-const STRONG_SCORE = 75;
+const MIN_MEDIUM_SCORE = 50;
+const MIN_STRONG_SCORE = 75;
 
 interface Recommendation {
   topic: TopicId;
@@ -20,10 +20,10 @@ interface Recommendation {
 }
 
 function chooseDifficulty(score: number | null): Difficulty {
-  if (score === null || score < WEAK_SCORE_LIMIT) {
+  if (score === null || score < MIN_MEDIUM_SCORE) {
     return 1;
   }
-  return score < STRONG_SCORE ? 2 : 3;
+  return score < MIN_STRONG_SCORE ? 2 : 3;
 }
 
 function hasTemplates({ topic, difficulty }: Recommendation, langs: readonly Lang[]): boolean {
@@ -31,8 +31,8 @@ function hasTemplates({ topic, difficulty }: Recommendation, langs: readonly Lan
 }
 
 /**
- * Returns the weakest topics that have templates in `langs`, then unrated ones. One is always
- * unrated while any of them is.
+ * Returns topics that have templates in `langs`: the weakest first, then unrated ones, then the
+ * rest. The result includes an unrated topic whenever there is one.
  */
 export function recommendTopics(
   ratings: readonly TopicRating[],
@@ -47,7 +47,7 @@ export function recommendTopics(
     .filter(({ score }) => score !== null)
     .sort((left, right) => Number(left.score) - Number(right.score));
   const weakTopics = ratedTopics
-    .filter(({ score }) => Number(score) < STRONG_SCORE)
+    .filter(({ score }) => Number(score) < MIN_STRONG_SCORE)
     .slice(0, RECOMMENDATION_COUNT - 1);
   return [...weakTopics, ...unratedTopics, ...ratedTopics.slice(weakTopics.length)].slice(
     0,

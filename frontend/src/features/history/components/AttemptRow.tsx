@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
-import { Icon, ListRow, ProgressRing, Text } from '../../../components/ui';
+import { Icon, ListRow, ProgressRing, Row, Text } from '../../../components/ui';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatRoundedDuration } from '../../../formatting/formatDuration';
 import type { Attempt } from '../../attempts/attempt';
@@ -65,8 +65,14 @@ export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement
             <ScoreRing percent={correctCount === null ? null : (100 * correctCount) / taskCount} />
           }
           title={formatAttemptTitle(attempt)}
-          badge={<AttemptBadge attempt={attempt} />}
-          subtitle={facts.join(' · ')}
+          subtitle={
+            <Row canWrap style={styles.details}>
+              <Text variant="caption" color="secondaryText">
+                {facts.join(' · ')}
+              </Text>
+              <AttemptBadge attempt={attempt} />
+            </Row>
+          }
           disabled={isSwiped}
           onPress={() => router.navigate(getAttemptPath(attempt))}
           onLongPress={onDelete}
@@ -79,5 +85,6 @@ export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.md },
-  percent: { fontSize: 11 },
+  details: { columnGap: SPACING.sm, rowGap: SPACING.xs },
+  percent: { fontSize: 11, letterSpacing: -0.4 },
 });

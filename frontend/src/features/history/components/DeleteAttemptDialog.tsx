@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog, StorageErrorNotice } from '../../../components/ui';
+import { Column, ConfirmDialog, StorageErrorNotice, Text } from '../../../components/ui';
+import { formatDateTime } from '../../../formatting/formatDateTime';
 import type { Attempt } from '../../attempts/attempt';
 import { deleteAttempt } from '../../attempts/attemptQueries';
+import { formatAttemptTitle } from '../../attempts/formatAttemptTitle';
 import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
 
 const MESSAGES = {
@@ -27,6 +29,12 @@ export function DeleteAttemptDialog({ attempt, onClose }: DeleteAttemptDialogPro
       onConfirm={() => deletion.mutate(undefined, { onSuccess: onClose })}
       onCancel={onClose}
     >
+      <Column>
+        <Text variant="label">{formatAttemptTitle(attempt)}</Text>
+        <Text variant="caption" color="secondaryText">
+          {formatDateTime(attempt.startedAt)}
+        </Text>
+      </Column>
       {deletion.isError && <StorageErrorNotice title="The attempt was not deleted" />}
     </ConfirmDialog>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '../../../../constants/colors';
-import { MIN_TOUCH_SIZE } from '../../../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../../constants/layout';
 import { Badge, Touchable } from '../../../components/ui';
 import { formatLanguages } from '../../../formatting/formatLanguages';
 import { usePreference } from '../preferencesStore';
@@ -28,5 +28,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
   },
 });

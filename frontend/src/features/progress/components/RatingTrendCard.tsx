@@ -3,15 +3,26 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Column, Row, Text } from '../../../components/ui';
+import { Card, Column, IconTile, ListGroup, ListRow, Row, Text } from '../../../components/ui';
 import { ScoreChangeBadge } from '../../rating/components/ScoreChangeBadge';
 import { formatScore } from '../../rating/topicScore';
 import { TREND_DAY_COUNT, type RatingTrend } from '../progressQueries';
 import { RatingChart } from './RatingChart';
 
 export function RatingTrendCard({ startsAt, scores }: RatingTrend): ReactElement {
-  const currentScore = scores.at(-1) ?? null;
-  const earliestScore = scores.slice(0, -1)[0] ?? null;
+  const currentScore = scores.at(-1);
+  const [earliestScore = null] = scores.slice(0, -1);
+  if (currentScore === undefined) {
+    return (
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon="trending-up" />}
+          title="No rating yet"
+          subtitle={`Its chart starts once a topic has ${MIN_RATED_ANSWER_COUNT} answers`}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <Card>
       <Row gap="md">
@@ -21,27 +32,19 @@ export function RatingTrendCard({ startsAt, scores }: RatingTrend): ReactElement
           </Text>
           <Text variant="display">{formatScore(currentScore)}</Text>
         </Column>
-        {currentScore !== null && (
-          <ScoreChangeBadge previousScore={earliestScore} score={currentScore} isLarge />
-        )}
+        <ScoreChangeBadge previousScore={earliestScore} score={currentScore} isLarge />
       </Row>
-      {currentScore === null ? (
-        <Text variant="small" color="secondaryText">
-          The chart starts once a topic has {MIN_RATED_ANSWER_COUNT} answers.
-        </Text>
-      ) : (
-        <Column gap="xs">
-          <RatingChart scores={scores} />
-          <Row style={styles.axis}>
-            <Text variant="caption" color="secondaryText">
-              {format(startsAt, 'd MMM')}
-            </Text>
-            <Text variant="caption" color="secondaryText">
-              Today
-            </Text>
-          </Row>
-        </Column>
-      )}
+      <Column gap="xs">
+        <RatingChart scores={scores} />
+        <Row style={styles.axis}>
+          <Text variant="caption" color="secondaryText">
+            {format(startsAt, 'd MMM')}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            Today
+          </Text>
+        </Row>
+      </Column>
     </Card>
   );
 }

@@ -22,8 +22,8 @@ interface TopicScoreRowProps extends Omit<ListRowProps, 'title'> {
 }
 
 export function TopicScoreRow({ topic, score, ...rowProps }: TopicScoreRowProps): ReactElement {
-  // In large text, a score beside the title would leave too little width for its longest word.
-  const isScoreBesideBar = useWindowDimensions().fontScale > FIXED_BAR_FONT_SCALE;
+  // In large text, the icon and the score would leave too little width for a title's longest word.
+  const isLargeText = useWindowDimensions().fontScale > FIXED_BAR_FONT_SCALE;
   const scoreText = (
     <Text variant="label" font="bold">
       {formatScore(score)}
@@ -32,15 +32,15 @@ export function TopicScoreRow({ topic, score, ...rowProps }: TopicScoreRowProps)
   return (
     <ListRow
       aria-label={`${TOPIC_NAMES[topic]}, ${describeScore(score)}`}
-      leading={<IconTile icon={TOPIC_ICONS[topic]} />}
+      leading={!isLargeText && <IconTile icon={TOPIC_ICONS[topic]} />}
       title={TOPIC_NAMES[topic]}
-      value={!isScoreBesideBar && scoreText}
+      value={!isLargeText && scoreText}
       subtitle={
         <Row gap="sm">
           <Column isFlexible style={styles.bar}>
             <ProgressBar percent={score ?? 0} />
           </Column>
-          {isScoreBesideBar && scoreText}
+          {isLargeText && scoreText}
         </Row>
       }
       {...rowProps}
