@@ -1,4 +1,5 @@
 import { createInstance, evaluateDraw, type TaskInstance } from '../src/generator/taskInstance';
+import { checkProgram } from '../src/program/checks/checkProgram';
 import type { ProgramItem } from '../src/program/tree';
 import type { Question } from '../src/questions/question';
 import { ALL_LANGUAGES, type Lang } from '../src/task';
@@ -21,5 +22,7 @@ export function createTestInstance(
     buildProgram: () => items,
     question,
   });
-  return createInstance(evaluateDraw(template, {}, lang));
+  const draw = evaluateDraw(template, {}, lang);
+  checkProgram(draw.sourceProgram);
+  return createInstance(draw);
 }

@@ -26,5 +26,9 @@ function drawParam(
 }
 
 export function drawParams(random: Random, schemas: ParamSchema[]): TaskParams {
-  return Object.fromEntries(schemas.map(schema => [schema.name, drawParam(random, schema)]));
+  const params: TaskParams = {};
+  for (const schema of schemas) {
+    params[schema.name] = drawParam(random, schema);
+  }
+  return params;
 }

@@ -89,7 +89,7 @@ export function drawTask(template: TemplateSource, lang: Lang, seed: number): Dr
   while (rejectionReasons.length < MAX_DRAW_COUNT) {
     const outcome = attemptDraw(template, lang, random);
     if (typeof outcome !== 'string') {
-      return { ...outcome, rejectionReasons };
+      return { instance: outcome.instance, options: outcome.options, rejectionReasons };
     }
     rejectionReasons.push(outcome);
   }

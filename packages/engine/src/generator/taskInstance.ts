@@ -3,7 +3,6 @@ import { createStatistics, runProgram } from '../evaluator/runProgram';
 import { SEMANTICS, type Semantics } from '../evaluator/semantics';
 import type { Listing } from '../printers/listingWriter';
 import { printProgram } from '../printers/printProgram';
-import { checkProgram } from '../program/checks/checkProgram';
 import { createProgram } from '../program/createProgram';
 import { lowerProgram } from '../program/lowerProgram';
 import type { Program } from '../program/tree';
@@ -59,10 +58,11 @@ export function evaluateDraw(template: TemplateSource, params: TaskParams, lang:
   };
 }
 
-/** Checks and prints `draw`; a rejected draw skips this work. */
+/** Prints `draw`; a rejected draw skips this work. */
 export function createInstance(draw: Draw): TaskInstance {
-  checkProgram(draw.sourceProgram);
-  return { ...draw, listing: printProgram(draw.program, draw.lang, draw.statistics.maxMagnitude) };
+  const listing = printProgram(draw.program, draw.lang, draw.statistics.maxMagnitude);
+  // In V8, a new field after a spread gives each object its own hidden class, which slows reads.
+  return { listing, ...draw };
 }
 
 /** Returns the input of each traced run; a program that reads nothing has one empty input. */

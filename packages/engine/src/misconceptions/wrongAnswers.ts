@@ -2,7 +2,7 @@ import { catchEvaluationError } from '../evaluator/evaluationError';
 import { runProgram } from '../evaluator/runProgram';
 import type { TaskInstance } from '../generator/taskInstance';
 import { MAX_ANSWER_VALUE_COUNT, splitAnswer } from '../generator/taskLimits';
-import { isAnswerCorrect } from '../grading/answerMatching';
+import { normalizeAnswer } from '../grading/answerMatching';
 import { listExpressions, listStatements } from '../program/traversal';
 import type { Runner } from '../questions/question';
 import type { Misconception, Misreading } from './misconception';
@@ -30,11 +30,12 @@ export function createRunner(
   return options => runProgram(program, { semantics, stepLimit, ...options });
 }
 
-/** Returns null if the run fails, as with an endless loop or an index out of bounds. */
+/** Returns null if `misreading` changes nothing, or if its run fails, as an endless loop does. */
 function findMisreadAnswer(instance: TaskInstance, misreading: Misreading): string | null {
   const run = createRunner(instance, misreading);
   const answer = catchEvaluationError(() => instance.solver.findAnswer(run));
-  const values = typeof answer === 'string' ? splitAnswer(answer) : [];
+  const values =
+    typeof answer === 'string' && answer !== instance.expected ? splitAnswer(answer) : [];
   return values.length > 0 && values.length <= MAX_MISREAD_VALUE_COUNT ? values.join(' ') : null;
 }
 
@@ -44,12 +45,12 @@ export function* findWrongAnswers(
   misconceptions = MISCONCEPTIONS
 ): Generator<WrongAnswer> {
   const { program, expected, solver } = instance;
-  const key = { expected, resultType: solver.resultType };
+  const normalizedExpected = normalizeAnswer(expected, solver.resultType);
   const nodes = { statements: listStatements(program), expressions: listExpressions(program) };
   for (const misconception of misconceptions) {
     for (const misreading of misconception.listMisreadings(instance, nodes)) {
       const answer = findMisreadAnswer(instance, misreading);
-      if (answer !== null && answer !== expected && !isAnswerCorrect(key, answer)) {
+      if (answer !== null && normalizeAnswer(answer, solver.resultType) !== normalizedExpected) {
         yield { misconception, misreading, answer };
       }
     }

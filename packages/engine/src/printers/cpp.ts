@@ -6,6 +6,7 @@ import {
   listForwardReferences,
   listFunctions,
   listInputNames,
+  listStatements,
 } from '../program/traversal';
 import {
   MAIN_NAME,
@@ -26,9 +27,9 @@ import {
 } from './cFamily';
 import { breakLine, printInitializer } from './lineBreaking';
 import { ListingWriter, type Listing } from './listingWriter';
+import { listOutputItems } from './outputItems';
 import { printExpression } from './printExpression';
 import { PRECEDENCE, type PrintContext, type Syntax } from './syntax';
-import { listOutputItems } from './outputItems';
 
 const TYPE_NAMES = { integer: 'int', real: 'double', boolean: 'bool', string: 'string' };
 const MAIN_SIGNATURE = 'int main()';
@@ -38,12 +39,15 @@ const STREAM_INDENT = ' '.repeat('cout '.length);
 
 /** A C++ array has no length member, so each length that the program uses gets a constant. */
 function listUsedLengths(program: Program): number[] {
+  const declaredLengths = [...getScope(program, MAIN_NAME).variables.values()].flatMap(getShape);
+  if (declaredLengths.length === 0) {
+    return [];
+  }
   const lengths = listFunctions(program).flatMap(({ name, body }) =>
     flattenExpressions(flattenBlock(body).flatMap(getRootExpressions))
       .filter(expression => expression.kind === 'length')
       .map(expression => getLength(expression, getScope(program, name)))
   );
-  const declaredLengths = [...getScope(program, MAIN_NAME).variables.values()].flatMap(getShape);
   return [...new Set(declaredLengths)]
     .filter(length => lengths.includes(length))
     .slice(0, LENGTH_CONSTANT_NAMES.length);
@@ -93,8 +97,7 @@ function needsEndl(output: StatementOf<'output'>, program: Program): boolean {
 }
 
 function countOutputs(program: Program): number {
-  const statements = listFunctions(program).flatMap(({ body }) => flattenBlock(body));
-  return statements.filter(({ kind }) => kind === 'output').length;
+  return listStatements(program).filter(({ kind }) => kind === 'output').length;
 }
 
 /** Consecutive inputs of `body` share one `cin`, which the first of them writes. */
@@ -115,10 +118,10 @@ function writeInput(input: StatementOf<'input'>, body: Statement[], writer: List
 
 function createContext(program: Program, usedLengths: number[]): CFamilyContext {
   const syntax: Syntax = {
-    ...C_FAMILY_SYNTAX,
     builtinPrefix: '',
     printLength: (length, scope) => printSize(getLength(length, scope), usedLengths),
     printOutput,
+    ...C_FAMILY_SYNTAX,
   };
   return {
     syntax,

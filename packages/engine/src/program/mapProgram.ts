@@ -99,7 +99,15 @@ function rewriteStatement(original: Statement, mapper: ProgramMapper): Statement
 }
 
 function rewriteBlock(original: Statement[], mapper: ProgramMapper): Statement[] {
-  const block = original.flatMap(statement => rewriteStatement(statement, mapper));
+  const block: Statement[] = [];
+  for (const statement of original) {
+    const replacement = rewriteStatement(statement, mapper);
+    if (Array.isArray(replacement)) {
+      block.push(...replacement);
+    } else {
+      block.push(replacement);
+    }
+  }
   return mapper.mapBlock?.(block, original) ?? block;
 }
 

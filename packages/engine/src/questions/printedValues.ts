@@ -10,15 +10,15 @@ interface PrintedValue {
 
 /** Returns every value that `program` can print, whether or not a run reaches it. */
 export function listPrintedValues(program: Program): PrintedValue[] {
-  return listFunctions(program).flatMap(({ name, body }) => {
+  const printedValues: PrintedValue[] = [];
+  for (const { name, body } of listFunctions(program)) {
     const scope = getScope(program, name);
     const outputs = flattenBlock(body).filter(statement => statement.kind === 'output');
-    return outputs.flatMap(statement =>
-      statement.values.map(expression => ({
-        statement,
-        expression,
-        type: getExpressionType(expression, scope),
-      }))
-    );
-  });
+    for (const statement of outputs) {
+      for (const expression of statement.values) {
+        printedValues.push({ statement, expression, type: getExpressionType(expression, scope) });
+      }
+    }
+  }
+  return printedValues;
 }

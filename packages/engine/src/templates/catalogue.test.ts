@@ -10,6 +10,7 @@ import { measureListing } from '../generator/taskLimits';
 import { isAnswerCorrect, normalizeAnswer } from '../grading/answerMatching';
 import { diagnoseAnswer, listMisconceptionAnswers } from '../misconceptions/diagnoseAnswer';
 import { PREFERRED_COLUMN_COUNT } from '../printers/lineBreaking';
+import { checkProgram } from '../program/checks/checkProgram';
 import { traceTask } from '../trace/traceTask';
 import { TEMPLATES } from './catalogue';
 
@@ -25,6 +26,10 @@ const MAX_REJECTIONS_PER_TASK = 4;
 /** `x + 0`, `x * 1`, `1 * x` and `x + -3`. */
 const MACHINE_MADE_PATTERN =
   /[+-]=? 0(?![\d.])|(\*|\/|%|div|mod)=? 1(?![\d.])|(?<![\w.])[01] \*|[+-]=? -\d/;
+
+function checkPrograms({ programs }) {
+  programs.forEach(checkProgram);
+}
 
 function checkRejections({ tasks, rejectionReasons }) {
   const message = `Too many draws are rejected; narrow the parameters.\n${summarizeRejections(rejectionReasons)}\nRejections per task`;
@@ -107,6 +112,7 @@ function checkOptionBalance({ tasks }) {
 }
 
 const RULES = [
+  checkPrograms,
   checkRejections,
   checkListingWidth,
   checkListingStyle,
@@ -119,11 +125,12 @@ const RULES = [
 const CHOICE_RULES = [...RULES, checkOptions, checkOptionBalance];
 
 function drawSample(template, lang) {
-  const sample = { template, tasks: [], rejectionReasons: [] };
+  const sample = { template, programs: [], tasks: [], rejectionReasons: [] };
   const seedCount =
     lang === template.languages[0] ? FIRST_LANGUAGE_SEED_COUNT : OTHER_LANGUAGE_SEED_COUNT;
   for (let seed = 0; seed < seedCount; seed += 1) {
     const drawnTask = drawTask(template, lang, seed);
+    sample.programs.push(drawnTask.instance.sourceProgram);
     sample.tasks.push(createTask(drawnTask, seed));
     sample.rejectionReasons.push(...drawnTask.rejectionReasons);
   }

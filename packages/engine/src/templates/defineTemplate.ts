@@ -26,12 +26,12 @@ export function defineTemplate<const Specs extends ParamSpecs>(
     ...metadata
   } = definition;
   const source: TemplateSource = {
-    ...metadata,
     params: Object.entries(specs).map(([name, spec]) => createParamSchema(name, spec)),
     buildProgram: params => buildProgram(resolveParams(specs, params)),
     buildQuestion: params =>
       typeof question === 'function' ? question(resolveParams(specs, params)) : question,
     acceptDraw: (params, result) => acceptDraw?.(resolveParams(specs, params), result) ?? true,
+    ...metadata,
   };
   const renderers = metadata.languages.map(
     lang =>
@@ -42,12 +42,12 @@ export function defineTemplate<const Specs extends ParamSpecs>(
       ] as const
   );
   return {
-    ...source,
     render: Object.fromEntries(renderers),
     evaluate: (params, lang, options) => {
       const instance = createInstance(evaluateDraw(source, params, lang));
       const output = instance.expected;
       return options?.includeTrace ? { output, trace: buildTrace(instance) } : { output };
     },
+    ...source,
   };
 }

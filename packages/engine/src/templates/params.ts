@@ -41,23 +41,20 @@ export interface ParamSchema extends IntegerRange {
   isDistinct?: boolean;
 }
 
+function getLengthRange(spec: ArraySpec | MatrixSpec): IntegerRange {
+  const length = 'rowCount' in spec ? spec.rowCount * spec.columnCount : spec.length;
+  return typeof length === 'number' ? { min: length, max: length } : length;
+}
+
 export function createParamSchema(name: string, spec: ParamSpec): ParamSchema {
   if ('choices' in spec) {
     return { name, min: 0, max: spec.choices.length - 1 };
   }
-  if ('rowCount' in spec) {
-    const { rowCount, columnCount, ...cellSpec } = spec;
-    return createParamSchema(name, { ...cellSpec, length: rowCount * columnCount });
+  const { min, max } = spec;
+  if ('rowCount' in spec || 'length' in spec) {
+    return { name, min, max, length: getLengthRange(spec), isDistinct: spec.isDistinct };
   }
-  if ('length' in spec) {
-    const { length } = spec;
-    return {
-      ...spec,
-      name,
-      length: typeof length === 'number' ? { min: length, max: length } : length,
-    };
-  }
-  return { ...spec, name };
+  return { name, min, max };
 }
 
 function resolveParam(spec: ParamSpec, stored: TaskParams[string] | undefined): unknown {
@@ -75,9 +72,9 @@ export function resolveParams<Specs extends ParamSpecs>(
   specs: Specs,
   params: TaskParams
 ): ParamValues<Specs> {
-  const entries = Object.entries(specs).map(([name, spec]) => [
-    name,
-    resolveParam(spec, params[name]),
-  ]);
-  return Object.fromEntries(entries) as ParamValues<Specs>;
+  const values: Record<string, unknown> = {};
+  for (const [name, spec] of Object.entries(specs)) {
+    values[name] = resolveParam(spec, params[name]);
+  }
+  return values as ParamValues<Specs>;
 }

@@ -41,6 +41,9 @@ export function listStatementMisreadings<Target extends Statement>(
   program: Program,
   { targets, rewriteTarget, explainTarget }: StatementRule<Target>
 ): Misreading[] {
+  if (targets.length === 0) {
+    return [];
+  }
   function rewriteProgram(misreadTargets: Statement[]): Program {
     return mapProgram(program, {
       mapStatement: (statement, original) =>
@@ -66,6 +69,9 @@ export function listExpressionMisreadings<Target extends Expression>(
   program: Program,
   { targets, rewriteTarget, explainStep }: ExpressionRule<Target>
 ): Misreading[] {
+  if (targets.length === 0) {
+    return [];
+  }
   const groups = new Map<string, Target[]>();
   for (const target of targets) {
     const key = getExpressionKey(target);

@@ -8,7 +8,10 @@ import { checkTypes } from './checkTypes';
 
 const CHECKS = [checkNames, checkScopes, checkTypes, checkControlFlow, checkEvaluationOrder];
 
-/** Throws a ProgramError unless `program` compiles, with one meaning, in all four languages. */
+/**
+ * Throws a ProgramError unless `program` compiles, with one meaning, in all four languages. These
+ * faults depend on a template's structure, so the catalogue test calls this and generation does not.
+ */
 export function checkProgram(program: Program): void {
   for (const definition of listFunctions(program)) {
     CHECKS.forEach(check => check(definition, program));
