@@ -1,14 +1,13 @@
 export { LANGUAGE_NAMES, TOPIC_NAMES } from './displayNames';
-export { generateTask, type TaskRequest } from './generator/generateTask';
+export { generateTask } from './generator/generateTask';
 export { MAX_SEED } from './generator/random';
 export {
   findUnavailableTopics,
+  formatTaskId,
   generateRetrySet,
   generateTaskSet,
   generateVariant,
-  type RetrySetRequest,
   type TaskSetRequest,
-  type TemplateFilter,
 } from './generator/taskSets';
 export { isAnswerCorrect } from './grading/answerMatching';
 export {
@@ -20,7 +19,7 @@ export { describeMisconception } from './misconceptions/registry';
 export { getPrimer } from './primers/getPrimer';
 export type { Primer } from './primers/primer';
 export { formatComment } from './printers/comments';
-export { parseQuestion, type InputTable, type QuestionText } from './questions/questionText';
+export { parseQuestion, type InputTable } from './questions/questionText';
 export * from './task';
 export { TEMPLATES } from './templates/catalogue';
 export type { TaskTemplate } from './templates/taskTemplate';

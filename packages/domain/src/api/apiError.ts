@@ -1,9 +1,9 @@
 import type { ErrorResponse, ServerErrorCode } from '../schemas/errorResponse';
 
 /** UNEXPECTED_RESPONSE is a response that is not the backend's, such as a web filter's page. */
-const CONNECTION_ERROR_CODES = ['NO_CONNECTION', 'TIMEOUT', 'UNEXPECTED_RESPONSE'] as const;
+type ConnectionErrorCode = 'NO_CONNECTION' | 'TIMEOUT' | 'UNEXPECTED_RESPONSE';
 
-export type ApiErrorCode = ServerErrorCode | (typeof CONNECTION_ERROR_CODES)[number];
+export type ApiErrorCode = ServerErrorCode | ConnectionErrorCode;
 export type ApiErrorDetails = Omit<ErrorResponse, 'code' | 'message'>;
 
 /** A failed API call. `message` is for developers; the app chooses its words by `code`. */
@@ -24,9 +24,4 @@ export function hasErrorCode<Code extends ApiErrorCode>(
   ...codes: Code[]
 ): error is ApiError & { code: Code } {
   return error instanceof ApiError && codes.some(code => code === error.code);
-}
-
-/** Returns true if no response came from the backend. The request may still have reached it. */
-export function isConnectionError(error: unknown): boolean {
-  return hasErrorCode(error, ...CONNECTION_ERROR_CODES);
 }

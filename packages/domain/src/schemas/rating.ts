@@ -5,7 +5,7 @@ import { RATING_WINDOW_SIZE } from '../limits';
 import { opaqueIdSchema, timestampSchema } from './fields';
 import { difficultySchema, topicIdSchema } from './task';
 
-export const ratedAnswerSchema = z.object({
+const ratedAnswerSchema = z.object({
   id: opaqueIdSchema,
   topic: topicIdSchema,
   difficulty: difficultySchema,
@@ -25,7 +25,6 @@ const deviceAnswersSchema = z.object({
   deviceId: opaqueIdSchema,
   answers: z.array(ratedAnswerSchema).max(RATING_WINDOW_SIZE * TOPIC_IDS.length),
 });
-export type DeviceAnswers = z.infer<typeof deviceAnswersSchema>;
 
 export const ratingUploadSchema = deviceAnswersSchema.extend({
   resetAt: timestampSchema.nullish(),

@@ -4,13 +4,12 @@ import { MAX_TASK_COUNT } from '../limits';
 import { givenAnswerSchema, opaqueIdSchema, timestampSchema } from './fields';
 import { hiddenTasksSchema, revealedTasksSchema } from './task';
 
-export const taskAnswerSchema = z.object({ taskId: opaqueIdSchema, given: givenAnswerSchema });
+const taskAnswerSchema = z.object({ taskId: opaqueIdSchema, given: givenAnswerSchema });
 export type TaskAnswer = z.infer<typeof taskAnswerSchema>;
 
 export const taskAnswerListSchema = z.array(taskAnswerSchema).max(MAX_TASK_COUNT);
 
 const endReasonSchema = z.enum(['student', 'timeout', 'closing']);
-export type EndReason = z.infer<typeof endReasonSchema>;
 
 export const submissionRequestSchema = z.object({
   attemptId: opaqueIdSchema,

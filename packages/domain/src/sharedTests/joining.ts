@@ -7,7 +7,7 @@ import { createTestClosedError } from './access';
 import type { Caller, ParticipationRecord, TestRecord, WithTasks } from './records';
 import { calculateClosingTime, canStartTest, getWriteTime, isTestClosed } from './timing';
 
-export type TestSchedule = Pick<TestRecord, 'lastStartedAt' | 'closesAt'>;
+type TestSchedule = Pick<TestRecord, 'lastStartedAt' | 'closesAt'>;
 
 interface NewParticipant {
   id: string;
@@ -18,7 +18,7 @@ interface NewParticipant {
 }
 
 /** Returns `name`, or "name (2)", "name (3)"… if it is taken, ignoring case. */
-export function numberRepeatedName(name: string, takenNames: readonly string[]): string {
+function numberRepeatedName(name: string, takenNames: readonly string[]): string {
   const lowerCaseNames = new Set(takenNames.map(takenName => takenName.toLowerCase()));
   let candidate = name;
   for (let suffix = 2; lowerCaseNames.has(candidate.toLowerCase()); suffix += 1) {

@@ -1,5 +1,6 @@
 import {
   findUnavailableTopics,
+  formatTaskId,
   generateTaskSet,
   generateVariant,
   type GeneratedTask,
@@ -11,11 +12,7 @@ import type { TestRecord, WithTasks } from './records';
 /** Returns an unsigned 32-bit hash of `text`. The backend's is keyed with a secret. */
 export type DeriveSeed = (text: string) => number;
 
-/** A task's ID is its position: it reveals nothing, and can be validated without the tasks. */
-function formatTaskId(index: number): string {
-  return `task-${index + 1}`;
-}
-
+/** Needs only `test.count`, so that a save is validated without loading the tasks. */
 export function listTaskIds(test: TestRecord): string[] {
   return Array.from({ length: test.count }, (_, index) => formatTaskId(index));
 }
@@ -26,8 +23,7 @@ export function generateTestTasks(test: TestRecord): GeneratedTask[] {
     const message = `topics: no template fits langs [${langs.join(', ')}] at difficulty ${difficulty}`;
     throw new ApiError('NO_MATCHING_TEMPLATE', message, { field: 'topics' });
   }
-  const tasks = generateTaskSet({ topics, langs, difficulty, count, seed });
-  return tasks.map((task, index) => ({ ...task, id: formatTaskId(index) }));
+  return generateTaskSet({ topics, langs, difficulty, count, seed });
 }
 
 export function generateStudentTasks(

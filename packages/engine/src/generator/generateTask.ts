@@ -4,7 +4,7 @@ import { findTemplate } from '../templates/catalogue';
 import { drawTask, type DrawnTask } from './drawTask';
 import { splitAnswer } from './taskLimits';
 
-export interface TaskRequest {
+interface TaskRequest {
   templateId: string;
   lang: Lang;
   /** An unsigned 32-bit integer. */
@@ -30,8 +30,12 @@ export function createTask({ instance, options }: DrawnTask, seed: number): Gene
     resultType: solver.resultType,
     expected,
   };
-  // Options have one line, and `expected` is exactly one of them.
-  return options ? { ...task, expected: splitAnswer(expected).join(' '), options } : task;
+  if (options) {
+    // Options have one line, and `expected` is exactly one of them.
+    task.expected = splitAnswer(expected).join(' ');
+    task.options = options;
+  }
+  return task;
 }
 
 /** The same request always gives the same task. Its `id` names the template and the seed. */

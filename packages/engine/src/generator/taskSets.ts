@@ -17,7 +17,7 @@ import {
   type Random,
 } from './random';
 
-export interface TemplateFilter {
+interface TemplateFilter {
   topics: readonly TopicId[];
   langs: readonly Lang[];
   difficulty: DifficultyFilter;
@@ -28,7 +28,7 @@ export interface TaskSetRequest extends TemplateFilter {
   seed: number;
 }
 
-export interface RetrySetRequest {
+interface RetrySetRequest {
   templateIds: readonly string[];
   langs: readonly Lang[];
   seed: number;
@@ -55,7 +55,11 @@ function listEligibleTemplates(
   );
 }
 
-/** A student receives the `id` before the answers, so it reveals neither template nor seed. */
+/** A student receives a task's ID before the answers, so it is only the task's index in its set. */
+export function formatTaskId(index: number): string {
+  return `task-${index + 1}`;
+}
+
 function createSlots(
   templates: TaskTemplate[],
   langs: readonly Lang[],
@@ -67,7 +71,7 @@ function createSlots(
       random,
       sharedLanguages.length > 0 ? sharedLanguages : template.languages
     );
-    return { id: `task-${index + 1}`, templateId: template.id, lang };
+    return { id: formatTaskId(index), templateId: template.id, lang };
   });
 }
 
