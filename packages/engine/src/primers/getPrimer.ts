@@ -1,10 +1,11 @@
-import { createTask } from '../generator/generateTask';
 import { drawTask } from '../generator/drawTask';
+import { createTask } from '../generator/generateTask';
+import type { TaskInstance } from '../generator/taskInstance';
+import type { Syntax } from '../printers/syntax';
 import { ALL_LANGUAGES, type Lang, type TopicId } from '../task';
 import { defineTemplate } from '../templates/defineTemplate';
 import { buildTrace } from '../trace/buildTrace';
 import type { Primer, PrimerDefinition, PrimerText } from './primer';
-import { SPELLINGS } from './spellings';
 import { arraysPrimer } from './topics/arrays';
 import { conditionsPrimer } from './topics/conditions';
 import { forLoopPrimer } from './topics/forLoop';
@@ -29,8 +30,24 @@ const DEFINITIONS: Record<TopicId, PrimerDefinition> = {
   'arrays-2d': matricesPrimer,
 };
 
-function formatText(text: PrimerText, lang: Lang): string {
-  return Object.entries(SPELLINGS[lang]).reduce(
+/** Returns the operators and keywords that primers quote, by placeholder name. */
+function getSpellings(syntax: Syntax): Record<string, string> {
+  const { operators } = syntax;
+  return {
+    assign: syntax.assignmentOperator,
+    equal: operators['=='].text,
+    notEqual: operators['!='].text,
+    and: operators['&&'].text,
+    or: operators['||'].text,
+    div: operators['//'].text,
+    mod: operators['%'].text,
+    elseIf: syntax.elseIfKeyword,
+    nextIndex: syntax.indexSeparator,
+  };
+}
+
+function formatText(text: PrimerText, { lang, listing }: TaskInstance): string {
+  return Object.entries(getSpellings(listing.syntax)).reduce(
     (result, [name, spelling]) => result.replaceAll(`{${name}}`, spelling),
     typeof text === 'string' ? text : text[lang]
   );
@@ -51,10 +68,11 @@ export function getPrimer(topic: TopicId, lang: Lang): Primer {
   });
   const seed = 0;
   const drawnTask = drawTask(template, lang, seed);
+  const { instance } = drawnTask;
   return {
-    points: points.map(({ title, text }) => ({ title, text: formatText(text, lang) })),
+    points: points.map(({ title, text }) => ({ title, text: formatText(text, instance) })),
     example: createTask(drawnTask, seed),
-    trace: buildTrace(drawnTask.instance),
-    solution: formatText(solution, lang),
+    trace: buildTrace(instance),
+    solution: formatText(solution, instance),
   };
 }

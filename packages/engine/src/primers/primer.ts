@@ -4,7 +4,7 @@ import type { Trace } from '../trace/trace';
 
 /**
  * Text for the learner: one for every language, or one per language. Backticks mark code, and a
- * placeholder such as `{div}` stands for the language's entry in SPELLINGS.
+ * placeholder such as `{div}` stands for the language's spelling; `getSpellings` lists them.
  */
 export type PrimerText = string | Record<Lang, string>;
 

@@ -18,6 +18,7 @@ export interface CFamilyContext extends WriteContext {
 export const C_FAMILY_SYNTAX = {
   operators: C_OPERATORS,
   assignmentOperator: '=',
+  elseIfKeyword: 'else if',
   trueLiteral: 'true',
   falseLiteral: 'false',
   arrayTerm: 'array',
@@ -81,7 +82,7 @@ function writeBranch(
   writeBody(branch.thenBody, context);
   const elseIf = getElseIf(branch);
   if (elseIf !== null) {
-    return writeBranch(elseIf, '} else if', context);
+    return writeBranch(elseIf, `} ${context.syntax.elseIfKeyword}`, context);
   }
   if (branch.elseBody.length > 0) {
     writer.writeLine('} else {');

@@ -70,7 +70,7 @@ function writeBranch(branch: StatementOf<'branch'>, keyword: string, context: Wr
   }
   const elseIf = getElseIf(branch);
   if (elseIf !== null) {
-    return writeBranch(elseIf, 'else if', context);
+    return writeBranch(elseIf, context.syntax.elseIfKeyword, context);
   }
   context.writer.writeLine(elseBody.length > 1 ? 'else begin' : 'else');
   writeClosedBody(elseBody, context);

@@ -72,6 +72,7 @@ export function createPascalSyntax({ functions }: Program): Syntax {
   return {
     operators: OPERATORS,
     assignmentOperator: ':=',
+    elseIfKeyword: 'else if',
     trueLiteral: 'true',
     falseLiteral: 'false',
     arrayTerm: 'array',

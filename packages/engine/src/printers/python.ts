@@ -31,6 +31,7 @@ const SYNTAX: Syntax = {
     '//': { text: '//', precedence: PRECEDENCE.multiplicative },
   },
   assignmentOperator: '=',
+  elseIfKeyword: 'elif',
   trueLiteral: 'True',
   falseLiteral: 'False',
   arrayTerm: 'list',
@@ -89,7 +90,7 @@ function writeBranch(branch: StatementOf<'branch'>, keyword: string, context: Wr
   writeBody(branch.thenBody, context);
   const elseIf = getElseIf(branch);
   if (elseIf !== null) {
-    writeBranch(elseIf, 'elif', context);
+    writeBranch(elseIf, SYNTAX.elseIfKeyword, context);
   } else if (branch.elseBody.length > 0) {
     context.writer.writeLine('else:');
     writeBody(branch.elseBody, context);

@@ -21,6 +21,7 @@ export interface Fragment {
 export interface Syntax {
   operators: Record<BinaryOperator | '!', Fragment>;
   assignmentOperator: string;
+  elseIfKeyword: string;
   trueLiteral: string;
   falseLiteral: string;
   /** What the language's textbooks call an array. */

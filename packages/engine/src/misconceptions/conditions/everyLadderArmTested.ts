@@ -1,5 +1,4 @@
 import { getElseIf } from '../../program/traversal';
-import type { Lang } from '../../task';
 import type { Explanation, Misconception } from '../misconception';
 import type { RecordedStep } from '../recordSteps';
 import { describeCondition } from '../shared/quoting';
@@ -10,16 +9,15 @@ function separateArms(ladder: Branch): Branch[] {
   return listArms(ladder).map(arm => (getElseIf(arm) === null ? arm : { ...arm, elseBody: [] }));
 }
 
-function explainLadder(lang: Lang, ladder: Branch, steps: RecordedStep[]): Explanation | null {
+function explainLadder(ladder: Branch, steps: RecordedStep[]): Explanation | null {
   const trueArm = findTrueArm(listArms(ladder).slice(0, -1), steps);
   if (trueArm === null) {
     return null;
   }
   const { arm, step } = trueArm;
-  const keyword = lang === 'py' ? 'elif' : 'else if';
   return {
     statement: arm,
-    premise: `\`${keyword}\` is read as a separate \`if\``,
+    premise: `\`${step.syntax.elseIfKeyword}\` is read as a separate \`if\``,
     correction: `Only the first true branch runs: ${describeCondition(arm.condition, step)}, so the branches after it are skipped.`,
   };
 }
@@ -28,10 +26,10 @@ export const everyLadderArmTested: Misconception = {
   id: 'every-ladder-arm-tested',
   title: 'Else-if read as a separate if',
   classSummary: 'went on testing after the first true branch',
-  listMisreadings: ({ program, lang }, { statements }) =>
+  listMisreadings: ({ program }, { statements }) =>
     listStatementMisreadings(program, {
       targets: listLadders(statements).filter(ladder => getElseIf(ladder) !== null),
       rewriteTarget: separateArms,
-      explainTarget: (ladder, steps) => explainLadder(lang, ladder, steps),
+      explainTarget: explainLadder,
     }),
 };
