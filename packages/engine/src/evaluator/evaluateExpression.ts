@@ -1,4 +1,4 @@
-import { getFunction } from '../program/inferTypes';
+import { getFunction } from '../program/traversal';
 import type { Expression, ExpressionOf } from '../program/tree';
 import { getLength, getScope } from '../program/valueTypes';
 import { applyOperator, checkResult } from './arithmetic';

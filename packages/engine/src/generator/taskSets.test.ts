@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { countDistinctTasks } from '../../test/taskStatistics';
 import { ALL_LANGUAGES, DIFFICULTIES, TOPIC_IDS } from '../task';
 import { TEMPLATES } from '../templates/catalogue';
 import { MAX_SEED } from './random';
@@ -31,10 +32,6 @@ const setRequests = fc
 function assertForAllSets(checkSet) {
   const property = fc.property(setRequests, request => checkSet(generateTaskSet(request), request));
   fc.assert(property, { seed: 1, numRuns: 30 });
-}
-
-function countDistinctTasks(tasks) {
-  return new Set(tasks.map(task => task.code + task.question)).size;
 }
 
 describe('generateTaskSet', () => {
@@ -113,7 +110,7 @@ describe('generateRetrySet', () => {
     expect(tasks.map(task => task.templateId)).toEqual(templateIds);
   });
 
-  it('leaves langs only for a template that has none of them', () => {
+  it('uses another lang only for a template that has none of langs', () => {
     const tasks = generateRetrySet({ templateIds, langs: ['pas'], seed: 1 });
     expect(tasks.map(task => task.lang === 'pas')).toEqual([true, false]);
   });

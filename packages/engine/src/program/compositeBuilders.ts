@@ -1,7 +1,7 @@
 import { assignValue, createForLoop, declareVariable, printInline, printValues } from './builders';
 import type { Statement } from './tree';
 
-/** Swaps two variables or elements through the new variable `temporary`. Spread the result. */
+/** Swaps two variables or elements through the new variable `temporary`. */
 export function swapValues(first: string, second: string, temporary = 't'): Statement[] {
   return [
     declareVariable(temporary, first),

@@ -1,5 +1,5 @@
 import { ProgramError } from './programError';
-import { flattenBlock, listCalls } from './traversal';
+import { flattenBlock, getFunction, listCalls } from './traversal';
 import type {
   ExpressionOf,
   FunctionDefinition,
@@ -13,14 +13,6 @@ import { getExpressionType } from './valueTypes';
 interface DeclaredVariable {
   name: string;
   type: ValueType;
-}
-
-export function getFunction({ functions }: ProgramTree, name: string): FunctionDefinition {
-  const definition = functions.find(candidate => candidate.name === name);
-  if (definition === undefined) {
-    throw new ProgramError(`function "${name}" is not defined`);
-  }
-  return definition;
 }
 
 export function getDeclaredVariable(

@@ -1,3 +1,4 @@
+import { ProgramError } from './programError';
 import type {
   Expression,
   ExpressionOf,
@@ -101,6 +102,14 @@ function collectStatements(blocks: Statement[][], statements: Statement[]): Stat
 /** Returns the statements of `block` at every depth, in listing order. */
 export function flattenBlock(block: Statement[]): Statement[] {
   return collectStatements([block], []);
+}
+
+export function getFunction({ functions }: ProgramTree, name: string): FunctionDefinition {
+  const definition = functions.find(candidate => candidate.name === name);
+  if (definition === undefined) {
+    throw new ProgramError(`function "${name}" is not defined`);
+  }
+  return definition;
 }
 
 /** Returns the defined functions, then the main program. */

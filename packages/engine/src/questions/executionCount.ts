@@ -1,12 +1,7 @@
 import type { Step } from '../evaluator/machine';
 import type { Listing } from '../printers/listingWriter';
 import { ProgramError } from '../program/programError';
-import {
-  flattenBlock,
-  flattenExpressions,
-  getBlocks,
-  getRootExpressions,
-} from '../program/traversal';
+import { flattenBlock, getBlocks, listCalls } from '../program/traversal';
 import type { Program } from '../program/tree';
 import type { QuestionOf, QuestionSolver, Runner } from './question';
 
@@ -42,9 +37,7 @@ function getCountedLine({ statementLines }: Listing): number {
 
 function isCalledByFunction(functionName: string, { functions }: Program): boolean {
   const statements = functions.flatMap(({ body }) => flattenBlock(body));
-  return flattenExpressions(statements.flatMap(getRootExpressions)).some(
-    expression => expression.kind === 'call' && expression.name === functionName
-  );
+  return statements.flatMap(listCalls).some(call => call.name === functionName);
 }
 
 export function createExecutionCountSolver(

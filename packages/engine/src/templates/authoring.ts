@@ -3,7 +3,6 @@ export * from '../program/builders';
 export * from '../program/compositeBuilders';
 export { ALL_LANGUAGES } from '../task';
 export { defineTemplate } from './defineTemplate';
-export { isSorted } from './drawPredicates';
-export { sortAscending } from './sortAscending';
+export { isSorted, sortAscending } from './sorting';
 
 export const LANGUAGES_WITHOUT_PASCAL = ['py', 'cpp', 'java'] as const;

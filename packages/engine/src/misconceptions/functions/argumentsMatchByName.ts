@@ -1,4 +1,4 @@
-import { getFunction } from '../../program/inferTypes';
+import { getFunction } from '../../program/traversal';
 import type { ExpressionOf, Program } from '../../program/tree';
 import type { Explanation, Misconception } from '../misconception';
 import type { RecordedStep } from '../recordSteps';

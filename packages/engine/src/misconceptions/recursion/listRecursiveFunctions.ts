@@ -1,5 +1,4 @@
-import { getFunction } from '../../program/inferTypes';
-import { flattenBlock, listCalls } from '../../program/traversal';
+import { flattenBlock, getFunction, listCalls } from '../../program/traversal';
 import type { FunctionDefinition, Program } from '../../program/tree';
 
 function listCalleeNames({ body }: FunctionDefinition): string[] {

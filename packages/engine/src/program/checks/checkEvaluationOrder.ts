@@ -1,9 +1,9 @@
 import { getAssignedExpression } from '../expressions';
-import { getFunction } from '../inferTypes';
 import { ProgramError } from '../programError';
 import {
   flattenBlock,
   flattenExpressions,
+  getFunction,
   getOperands,
   getRootExpressions,
   listCalls,

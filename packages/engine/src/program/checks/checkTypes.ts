@@ -1,7 +1,13 @@
 import { getAssignedExpression } from '../expressions';
-import { getDeclaredVariable, getFunction } from '../inferTypes';
+import { getDeclaredVariable } from '../inferTypes';
 import { ProgramError } from '../programError';
-import { flattenBlock, flattenExpressions, getOperands, getRootExpressions } from '../traversal';
+import {
+  flattenBlock,
+  flattenExpressions,
+  getFunction,
+  getOperands,
+  getRootExpressions,
+} from '../traversal';
 import type {
   BinaryOperator,
   Expression,

@@ -26,9 +26,10 @@ export const sortMatchingValues = defineTemplate({
     createForLoop({ counter: 'i', start: 0, end: 'len(a) - 1' }, [
       createBranch(`a[i] % 2 != ${remainder}`, [continueLoop()]),
       createForLoop({ counter: 'j', start: 'i + 1', end: 'len(a)' }, [
-        createBranch(`a[j] % 2 == ${remainder} && a[j] ${comparison} a[i]`, [
-          ...swapValues('a[i]', 'a[j]'),
-        ]),
+        createBranch(
+          `a[j] % 2 == ${remainder} && a[j] ${comparison} a[i]`,
+          swapValues('a[i]', 'a[j]')
+        ),
       ]),
     ]),
   ],

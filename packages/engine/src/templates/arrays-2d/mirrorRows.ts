@@ -17,7 +17,7 @@ export const mirrorRows = defineTemplate({
   buildProgram: ({ rows, firstRow }) => [
     declareMatrix('a', rows),
     createForLoop({ counter: 'i', start: firstRow, end: firstRow + 2 }, [
-      createForLoop({ counter: 'j', start: 0, end: 2 }, [...swapValues('a[i][j]', 'a[i][3 - j]')]),
+      createForLoop({ counter: 'j', start: 0, end: 2 }, swapValues('a[i][j]', 'a[i][3 - j]')),
     ]),
   ],
   question: { kind: 'final-value', variables: ['a'] },

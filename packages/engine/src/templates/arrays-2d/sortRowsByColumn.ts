@@ -24,7 +24,7 @@ export const sortRowsByColumn = defineTemplate({
     createForLoop({ counter: 'i', start: 0, end: 2 }, [
       createForLoop({ counter: 'k', start: 'i + 1', end: 3 }, [
         createBranch(`a[k][${column}] ${comparison} a[i][${column}]`, [
-          createForLoop({ counter: 'j', start: 0, end: 3 }, [...swapValues('a[i][j]', 'a[k][j]')]),
+          createForLoop({ counter: 'j', start: 0, end: 3 }, swapValues('a[i][j]', 'a[k][j]')),
         ]),
       ]),
     ]),

@@ -19,9 +19,10 @@ export const swapTwoColumns = defineTemplate({
   },
   buildProgram: ({ rows, columns }) => [
     declareMatrix('a', rows),
-    createForLoop({ counter: 'i', start: 0, end: 3 }, [
-      ...swapValues(`a[i][${columns[0]}]`, `a[i][${columns[1]}]`),
-    ]),
+    createForLoop(
+      { counter: 'i', start: 0, end: 3 },
+      swapValues(`a[i][${columns[0]}]`, `a[i][${columns[1]}]`)
+    ),
   ],
   question: { kind: 'final-value', variables: ['a'] },
 });

@@ -25,7 +25,7 @@ export const middleOfThree = defineTemplate({
     declareVariable('a', a),
     declareVariable('b', b),
     declareVariable('c', c),
-    createBranch(`a ${comparison} b`, [...swapValues('a', 'b')]),
+    createBranch(`a ${comparison} b`, swapValues('a', 'b')),
     createBranch(`b ${comparison} c`, [
       createBranch(`a ${comparison} c`, [assignValue('b', '=', 'a')], [assignValue('b', '=', 'c')]),
     ]),

@@ -19,8 +19,8 @@ export const swapInsideProcedures = defineTemplate({
     indexes: { min: 1, max: 4, length: 3, isDistinct: true },
   },
   buildProgram: ({ values, indexes }) => [
-    defineFunction('f', ['x', 'y'], [...swapValues('x', 'y')]),
-    defineFunction('g', ['var b', 'i', 'j'], [...swapValues('b[i]', 'b[j]')]),
+    defineFunction('f', ['x', 'y'], swapValues('x', 'y')),
+    defineFunction('g', ['var b', 'i', 'j'], swapValues('b[i]', 'b[j]')),
     declareArray('a', values),
     callProcedure(`f(a[${indexes[0]}], a[${indexes[1]}])`),
     callProcedure(`g(a, ${indexes[1]}, ${indexes[2]})`),

@@ -1,4 +1,7 @@
-import { sortAscending } from './sortAscending';
+/** Returns a copy of `values` in ascending order. */
+export function sortAscending(values: readonly number[]): number[] {
+  return [...values].sort((first, second) => first - second);
+}
 
 /** Returns whether `values` are in ascending or in descending order. */
 export function isSorted(values: readonly number[]): boolean {
