@@ -29,7 +29,7 @@ it('stores one of 20 simultaneous submissions and returns it to the other 19', a
   expect((await getResults()).submissions).toMatchObject([submission]);
 });
 
-it('tells a submission that races a close the score that the teacher sees', async () => {
+it('returns the stored score to a submission that races a close', async () => {
   for (let round = 0; round < 20; round += 1) {
     const { student, correctAnswers, closeTest, getResults } = await startParticipation();
     await student.saveAnswers(correctAnswers.slice(0, 2));
@@ -101,7 +101,7 @@ it('keeps every one of 20 simultaneous saves', async () => {
   expect((await student.getParticipation()).answers).toEqual(correctAnswers);
 });
 
-it('keeps apart the simultaneous saves of students in different tests', async () => {
+it('isolates the simultaneous saves of students in different tests', async () => {
   const tests = [await publishTest(), await publishTest()];
   const students = await Promise.all(
     Array.from({ length: 10 }, (_, index) => joinStudent(tests[index % 2].test.id))

@@ -28,6 +28,14 @@ it('keeps a submission whose diagnosis fails', async () => {
   });
 });
 
+it('awaits a single pending diagnosis in a results request', async () => {
+  const { student, correctAnswers, closeTest, getResults } = await startParticipation();
+  await student.saveAnswers(correctAnswers);
+  await closeTest();
+
+  expect(await getResults()).not.toHaveProperty('isDiagnosisPending');
+});
+
 it('finishes in the background the diagnoses that a results request left pending', async () => {
   const { test, correctAnswers, closeTest, getResults } = await publishTest();
   const students = await Promise.all(Array.from({ length: 10 }, () => joinStudent(test.id)));

@@ -26,7 +26,7 @@ it('accepts the retry of a submission once the database is back', async () => {
   expect((await student.submitTest({ answers })).submission.score).toBe(5);
 });
 
-it('survives losing a connection in the middle of a transaction', async () => {
+it('recovers from a connection lost during a transaction', async () => {
   const { student } = await backend.startParticipation();
   const lockHolder = new pg.Client(database.url);
   await lockHolder.connect();

@@ -14,7 +14,7 @@ async function connectToStub(handleRequest, timeoutMs?) {
 }
 
 it.each([200, 201, 401, 403, 404, 409, 502])(
-  "does not take a web filter's page with status %i for the backend's",
+  "reports a web filter's page with status %i as UNEXPECTED_RESPONSE",
   async status => {
     const api = await connectToStub((_request, response) =>
       response.writeHead(status).end('<h1>Blocked</h1>')

@@ -20,7 +20,7 @@ describe.each(await startContractTargets())('rating sync on the $name', target =
     return api.uploadRating(session.token, { deviceId, answers, resetAt });
   }
 
-  it('keeps accounts apart', async () => {
+  it('isolates the ratings of different accounts', async () => {
     await uploadAnswers('phone', [createAnswer()]);
     const { token } = await signIn();
 

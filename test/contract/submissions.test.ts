@@ -97,7 +97,7 @@ describe.each(await startContractTargets())('submissions on the $name', target =
     await expectRefusal(student.saveAnswers(correctAnswers), 'TEST_CLOSED');
   });
 
-  it('takes saves until 2 minutes past the deadline', async () => {
+  it('accepts saves until 2 minutes past the deadline', async () => {
     const { student } = await startHomework();
 
     clock.advanceBy({ minutes: 7, seconds: -1 });

@@ -51,7 +51,7 @@ describe.each(await startContractTargets())('tests on the $name', target => {
     expect(tasks.map(task => task.topic)).toEqual(Array(5).fill('for-loop'));
   });
 
-  it('makes one test of simultaneous and edited retries that carry one ID', async () => {
+  it('creates one test for concurrent and edited retries with the same id', async () => {
     const { token } = await signIn();
     const request = { ...DEFAULT_TEST_SETTINGS, id: randomUUID() };
 
