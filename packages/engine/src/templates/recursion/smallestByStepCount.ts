@@ -26,7 +26,7 @@ export const smallestByStepCount = defineTemplate({
       'f',
       ['n'],
       [
-        createBranch('n == 0', [returnValue(0)]),
+        createBranch('n <= 1', [returnValue(0)]),
         createBranch(`n % ${divisor} == 0`, [returnValue(`f(n // ${divisor}) + 1`)]),
         returnValue(`f(n - 1) + ${cost}`),
       ]
