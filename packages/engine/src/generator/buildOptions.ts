@@ -61,9 +61,9 @@ class OptionSet {
 
 function fillWithMisconceptionAnswers(optionSet: OptionSet, instance: TaskInstance): void {
   const expectedValues = splitAnswer(instance.expected);
-  for (const { answer } of findWrongAnswers(instance)) {
+  for (const { answer, misreading } of findWrongAnswers(instance)) {
     const values = splitAnswer(answer);
-    if (isPlausibleOption(values, expectedValues)) {
+    if (!misreading.isTypedOnly && isPlausibleOption(values, expectedValues)) {
       optionSet.offerCandidate(values);
     }
     if (optionSet.isFull) {

@@ -17,6 +17,8 @@ export interface Explanation {
 export interface Misreading {
   program?: Program;
   semantics?: Partial<Semantics>;
+  /** Its answer is another spelling of an earlier misreading's, so it is never an option. */
+  isTypedOnly?: true;
   /**
    * Called only for a misreading that gives the learner's answer, with the steps of the correct
    * run. Null withdraws the misreading.

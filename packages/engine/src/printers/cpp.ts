@@ -88,12 +88,13 @@ function printOutput(output: StatementOf<'output'>, context: PrintContext): stri
 }
 
 /** Only a program that prints once, in its last statement, leaves out `endl`. */
-function needsEndl(output: StatementOf<'output'>, program: Program): boolean {
-  if (output.terminator !== '\n' || output.values.length === 0) {
-    return false;
-  }
+export function isEndlOmitted(output: StatementOf<'output'>, program: Program): boolean {
   const isLastStatement = output === program.main.body[program.main.body.length - 1];
-  return !isLastStatement || countOutputs(program) > 1;
+  return output.terminator === '\n' && isLastStatement && countOutputs(program) === 1;
+}
+
+function needsEndl(output: StatementOf<'output'>, program: Program): boolean {
+  return output.terminator === '\n' && output.values.length > 0 && !isEndlOmitted(output, program);
 }
 
 function countOutputs(program: Program): number {

@@ -26,3 +26,10 @@ it.each([
 ])('says where the body ends in %s', (lang, text) => {
   expect(listDiagnoses(lineAfterLoopInside, SUM, lang)).toEqual([expect.stringContaining(text)]);
 });
+
+it('explains a cout without endl both with and without separators', () => {
+  expect(listDiagnoses(lineAfterLoopInside, SUM, 'cpp')).toEqual([
+    expect.stringMatching(/^5: 1 3 6 is/),
+    expect.stringMatching(/^5: 136 is/),
+  ]);
+});
