@@ -3,13 +3,16 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+import backendPackage from '../../backend/package.json' with { type: 'json' };
+
 const BACKEND_DIRECTORY = fileURLToPath(new URL('../../backend', import.meta.url));
+const [, ...NODE_ARGUMENTS] = backendPackage.scripts.start.split(' ');
 
 execSync('npm run build', { cwd: BACKEND_DIRECTORY });
 
-/** Starts the release server in its own process, on a free port. */
+/** Starts the release server in its own process, as `npm start` does, on a free port. */
 export async function startServerProcess(databaseUrl: string, smtpUrl: string) {
-  const child = spawn(process.execPath, ['dist/server.js'], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
     cwd: BACKEND_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {

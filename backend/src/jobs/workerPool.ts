@@ -6,8 +6,8 @@ export type EngineJobs = typeof engineJobs;
 
 /** Lowers the diagnosis thread's CPU priority, so that requests run first on a busy machine. */
 const DIAGNOSIS_NICE_INCREMENT = 10;
-/** Below V8's defaults, which would make each thread several times larger than its live data. */
-const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 };
+/** Below V8's default, which would make each thread several times larger than its live data. */
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 8 };
 
 /**
  * Runs generation and diagnosis on one worker thread each, so that a join never queues behind a
