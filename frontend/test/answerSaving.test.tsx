@@ -75,7 +75,7 @@ it('reports an answer that the phone could not store', async () => {
 
   await answerCorrectly(tasks[0]);
 
-  expect(screen.getByText('Not saved on this phone')).toBeVisible();
+  expect(screen.getByText('Not saved · keep Dry Run open')).toBeVisible();
 });
 
 it('keeps the newer answer when a save that timed out reaches the server late', async () => {

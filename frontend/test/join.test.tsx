@@ -2,7 +2,7 @@ import { ApiError, createJoinLink } from '@dry-run/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { STUDENT_EMAIL } from '../../dev/fakeApi/testLogins';
-import { installFakeTimers } from './steps/fakeTimers';
+import { advanceTime, installFakeTimers } from './steps/fakeTimers';
 import { pressButton } from './steps/pressButton';
 import { completeSignIn } from './steps/signIn';
 import { answerCorrectly, createClassroom, startTest } from './steps/takeTest';
@@ -107,6 +107,18 @@ describe('starting', () => {
 
     await screen.findByRole('button', { name: 'Start' });
     expect((await getResults()).participants).toEqual([]);
+  });
+
+  it('disables Start when the test has closed since its preview', async () => {
+    const { closeTest } = await signInFromJoin();
+    await enterText('Display name', 'Student 01');
+    await advanceTime({ seconds: 1 });
+    await closeTest();
+
+    await pressButton('Start');
+
+    await screen.findByText('This test is closed');
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
   it('requires a display name', async () => {

@@ -198,12 +198,12 @@ describe('a running test that the teacher closes', () => {
     return classroom;
   }
 
-  it('shows as marked at closing if every answer counted', async () => {
+  it('shows as closed, not as rejected, if every answer counted', async () => {
     await closeAfterSavedAnswer();
 
     await advanceTime({ seconds: 31 });
 
-    expect(screen.getByText('Marked at closing')).toBeOnTheScreen();
+    expect(screen.getByText('Test closed')).toBeOnTheScreen();
   });
 
   it('shows as rejected if an answer did not count', async () => {

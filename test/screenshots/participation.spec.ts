@@ -11,6 +11,7 @@ import { captureScreen } from './support/captureScreen';
 import { captureWhenVisible } from './support/captureWhenVisible';
 import { LONG_TITLE } from './support/longestTexts';
 import { stallRequests } from './support/stallRequests';
+import { rejectAsyncStorageWrites } from './support/storageFaults';
 
 async function startTest(page: Page, backend: TestBackend, settings: Partial<TestCreation> = {}) {
   const published = await backend.publishTest({
@@ -77,13 +78,9 @@ test('running test offline', async ({ backend, device, page }) => {
 
 test('running test on a full phone', async ({ backend, page }) => {
   const { answerTasks } = await startTest(page, backend);
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('The storage is full', 'QuotaExceededError');
-    };
-  });
+  await page.evaluate(rejectAsyncStorageWrites);
   await answerTasks(1);
-  await captureWhenVisible(page, 'Not saved on this phone', 'participation-storage-full');
+  await captureWhenVisible(page, 'Not saved', 'participation-storage-full');
 });
 
 test('rejected test', async ({ backend, device, page }) => {
@@ -104,13 +101,15 @@ test('rejected test', async ({ backend, device, page }) => {
 });
 
 test('session that ends during a test', async ({ backend, page }) => {
-  const { answerTasks, closeTest, waitForSavedAnswers } = await startTest(page, backend);
-  await answerTasks(1);
-  await waitForSavedAnswers(1);
-  await backend.database.runQuery(
-    `DELETE FROM sessions WHERE user_id IN (SELECT user_id FROM participations)`
-  );
-  await getButton(page, 'Previous task').click();
+  const {
+    answerTasks,
+    closeTest,
+    correctAnswers,
+    test: sharedTest,
+  } = await startTest(page, backend);
+  const otherPhone = await backend.joinStudent(sharedTest.id, 'Student 01', STUDENT_EMAIL);
+  await otherPhone.saveAnswers(correctAnswers.slice(-1));
+  await backend.database.runQuery(`DELETE FROM sessions WHERE user_id = '${otherPhone.userId}'`);
   await answerTasks(3);
   await captureWhenVisible(page, 'Saved only on this phone', 'participation-task-signed-out');
 

@@ -1,20 +1,22 @@
 import { hasErrorCode } from '@dry-run/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Notice, Row, TextButton } from '../../../components/ui';
+import { Badge, Row, TextButton, useAnnouncement } from '../../../components/ui';
 import { useSession } from '../../session/sessionStore';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useHasWriteFailed } from '../participationStore';
 import type { ParticipationKey } from '../storedParticipation';
 
-export function WriteFailureNotice(): ReactElement {
+const WRITE_FAILURE_LABEL = 'Not saved · keep Dry Run open';
+
+function WriteFailureBadge(): ReactElement {
+  useAnnouncement(WRITE_FAILURE_LABEL);
   return (
-    <Notice
-      tone="destructive"
-      title="Not saved on this phone"
-      message="It may be out of space. Keep Dry Run open until your test is delivered."
-    />
+    <Row style={styles.centered}>
+      <Badge tone="destructive" leadingIcon="alert-circle" label={WRITE_FAILURE_LABEL} />
+    </Row>
   );
 }
 
@@ -24,7 +26,7 @@ export function SaveStatus(participationKey: ParticipationKey): ReactElement | n
   const { token } = useSession();
   const { error } = useSyncStatus(participationKey);
   if (hasWriteFailed) {
-    return <WriteFailureNotice />;
+    return <WriteFailureBadge />;
   }
   if (token === null) {
     return (
@@ -41,8 +43,12 @@ export function SaveStatus(participationKey: ParticipationKey): ReactElement | n
   }
   const cause = hasErrorCode(error, 'NO_CONNECTION') ? 'Offline' : 'Not synced';
   return (
-    <Row>
+    <Row style={styles.centered}>
       <Badge tone="warning" leadingIcon="cloud-off" label={`${cause} · saved on this phone`} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+});

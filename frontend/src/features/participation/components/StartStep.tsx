@@ -1,4 +1,9 @@
-import { joinRequestSchema, type JoinRequest, type TestPreview } from '@dry-run/domain';
+import {
+  hasErrorCode,
+  joinRequestSchema,
+  type JoinRequest,
+  type TestPreview,
+} from '@dry-run/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -92,6 +97,7 @@ export function StartStep({ test, onChangeCode }: StartStepProps): ReactElement 
           <Button
             label="Start"
             trailingIcon="arrow-right"
+            isDisabled={hasErrorCode(start.error, 'TEST_CLOSED')}
             isLoading={start.isPending}
             onPress={submitForm}
           />

@@ -20,7 +20,6 @@ import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useHasWriteFailed } from '../participationStore';
 import type { ParticipationProps } from '../storedParticipation';
 import { GivenAnswerSection } from './GivenAnswerSection';
-import { WriteFailureNotice } from './SaveStatus';
 
 const SUBMITTED_TEXTS = {
   icon: 'send',
@@ -30,7 +29,7 @@ const SUBMITTED_TEXTS = {
 const TIMEOUT_TEXTS = {
   icon: 'clock',
   title: 'Time is up',
-  message: 'Sending the answers that you have given…',
+  message: 'Sending your answers…',
 } as const;
 
 function SendingState({ participation }: ParticipationProps): ReactElement {
@@ -63,7 +62,13 @@ export function UnsentSubmission({ participation }: ParticipationProps): ReactEl
         ) : (
           <SendingState participation={participation} />
         )}
-        {hasWriteFailed && <WriteFailureNotice />}
+        {hasWriteFailed && (
+          <Notice
+            tone="destructive"
+            title="Not saved on this phone"
+            message="It may be out of space. Keep Dry Run open until your test is delivered."
+          />
+        )}
         {isSignedIn && error && <Notice {...describeError(error)} />}
         <GivenAnswerSection title="Your answers" answers={listGivenAnswers(participation)} />
       </ScreenBody>

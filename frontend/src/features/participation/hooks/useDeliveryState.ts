@@ -37,7 +37,7 @@ const SIGN_IN_NEEDED: DeliveryState = {
 };
 
 const GRADED_AT_CLOSING: DeliveryState = {
-  label: 'Marked at closing',
+  label: 'Test closed',
   headline: 'Test marked at closing',
   icon: 'lock',
   tone: 'warning',

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { getScoreColor } from '../../../../constants/colors';
+import { SPACING } from '../../../../constants/layout';
 import {
   Card,
   Column,
@@ -17,6 +18,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  ProgressBar,
   ProgressRing,
   Row,
   SectionHeader,
@@ -71,6 +73,11 @@ function TopicRow({ topic, correctPercent }: TopicSummary): ReactElement {
         topic={topic}
         score={correctPercent}
         value={<PercentText percent={correctPercent} />}
+        subtitle={
+          <Column style={{ paddingVertical: SPACING.xs }}>
+            <ProgressBar percent={correctPercent} />
+          </Column>
+        }
       />
     </Column>
   );

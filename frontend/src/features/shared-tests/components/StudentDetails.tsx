@@ -1,27 +1,24 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Text } from '../../../components/ui';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { Column, Text } from '../../../components/ui';
 
 interface StudentDetailsProps {
   summary: string;
   remarks: readonly string[];
 }
 
-/** The line under a student's name. It wraps between `remarks`, never inside one. */
+/** The lines under a student's name. */
 export function StudentDetails({ summary, remarks }: StudentDetailsProps): ReactElement {
   return (
-    <Text variant="caption" color="secondaryText">
-      {summary}
-      {remarks.map(remark => (
-        <Fragment key={remark}>
-          {' · '}
-          <Text variant="caption" color="warning">
-            {remark.replaceAll(' ', NO_BREAK_SPACE)}
-          </Text>
-        </Fragment>
-      ))}
-    </Text>
+    <Column>
+      <Text variant="caption" color="secondaryText">
+        {summary}
+      </Text>
+      {remarks.length > 0 && (
+        <Text variant="caption" color="warning">
+          {remarks.join(' · ')}
+        </Text>
+      )}
+    </Column>
   );
 }

@@ -47,10 +47,6 @@ export function PrintScreen({ test }: { test: Test }): ReactElement {
         <PaperPicture isAnswerKey={documentKind === 'answerKey'} sheetCount={variantCount} />
         <ListGroup>
           <ListRow
-            title={test.title}
-            subtitle={`${formatCount(test.count, 'task')}. Each variant has its own numbers and order.`}
-          />
-          <ListRow
             title="Variants"
             subtitle={`From 1 to ${MAX_VARIANT_COUNT}`}
             trailing={
@@ -62,6 +58,10 @@ export function PrintScreen({ test }: { test: Test }): ReactElement {
                 onChange={setVariantCount}
               />
             }
+          />
+          <ListRow
+            title={test.title}
+            subtitle={`${formatCount(test.count, 'task')}. Each variant has its own numbers and order.`}
           />
         </ListGroup>
         <Fact
