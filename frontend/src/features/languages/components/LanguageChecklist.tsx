@@ -34,7 +34,7 @@ export function LanguageChecklist({ langs, onChange }: LanguageChecklistProps): 
           <CheckboxRow
             key={lang}
             aria-label={status ? `${name}, ${status}` : name}
-            leading={<IconTile text={abbreviation} font="codeBold" size={40} />}
+            leading={<IconTile text={abbreviation} font="codeBold" />}
             title={name}
             badge={status !== undefined && <Badge label={status} tone="warning" />}
             subtitle={
