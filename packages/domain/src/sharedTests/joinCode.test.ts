@@ -18,6 +18,9 @@ it.each([
     expected: 'K7M4QX',
   },
   { description: 'code line of an invitation', input: 'Code: K7M4QX', expected: 'K7M4QX' },
+  { description: 'label of the share screen', input: 'Join code K7M4QX', expected: 'K7M4QX' },
+  { description: 'quotation marks', input: '“K7M4QX”', expected: 'K7M4QX' },
+  { description: 'number sign', input: '#K7M4QX', expected: 'K7M4QX' },
   { description: 'link with a longer code', input: 'dryrun://join?code=K7M4QXB', expected: null },
   { description: 'character outside the alphabet', input: 'K7M4Q0', expected: null },
 ])('parses $description', ({ input, expected }) => {

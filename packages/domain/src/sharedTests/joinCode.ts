@@ -6,9 +6,9 @@ export const JOIN_CODE_LENGTH = 6;
 const ALPHABET = 'BCDFGHJKMNPQRSTVWXZ2346789';
 const JOIN_CODE = new RegExp(`^[${ALPHABET}]{${JOIN_CODE_LENGTH}}$`);
 const JOIN_LINK = /dryrun:\/{2,3}join\/?\?(?:\S*&)?code=([\w-]*)/i;
-/** Precedes the code in an invitation, and is often copied with it. */
-const CODE_LABEL = /^\s*code:/i;
-const SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
+/** Precedes the code in an invitation and on the share screen, and is often copied with it. */
+const CODE_LABEL = /^\s*(?:join\s+)?code\b/i;
+const SEPARATORS = /[\s\p{P}\p{Cf}]/gu;
 
 const LATIN_BY_CYRILLIC: Record<string, string> = {
   В: 'B',
