@@ -33,9 +33,9 @@ export function selectCountedAnswers(
   answers: readonly RatedAnswer[],
   resetAt: string | null
 ): RatedAnswer[] {
-  const resetTime = resetAt === null ? -Infinity : Date.parse(resetAt);
+  const resetTime = resetAt === null ? null : Date.parse(resetAt);
   const eligibleAnswers = keepFirstPerId(sortOldestFirst(answers)).filter(
-    answer => Date.parse(answer.recordedAt) > resetTime
+    answer => resetTime === null || Date.parse(answer.recordedAt) > resetTime
   );
   return TOPIC_IDS.flatMap(topic =>
     eligibleAnswers.filter(answer => answer.topic === topic).slice(-RATING_WINDOW_SIZE)
@@ -47,7 +47,11 @@ export function calculateTopicRatings(
   answers: readonly RatedAnswer[],
   resetAt: string | null
 ): TopicRating[] {
-  const countedAnswers = selectCountedAnswers(answers, resetAt);
+  return rateCountedAnswers(selectCountedAnswers(answers, resetAt));
+}
+
+/** Rates `countedAnswers`, which must be a result of `selectCountedAnswers`. */
+export function rateCountedAnswers(countedAnswers: readonly RatedAnswer[]): TopicRating[] {
   return TOPIC_IDS.flatMap(topic => {
     const topicAnswers = countedAnswers.filter(answer => answer.topic === topic);
     if (topicAnswers.length === 0) {
