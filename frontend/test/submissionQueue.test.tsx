@@ -180,6 +180,16 @@ describe('a rejected submission', () => {
   });
 });
 
+it('shows a running test as delivered once another phone has submitted it', async () => {
+  const { server, test } = await startTest();
+  const otherPhone = await server.joinStudent(test.id, 'Student 01', STUDENT_EMAIL);
+
+  await otherPhone.submitTest();
+  await advanceTime({ seconds: 31 });
+
+  expect(screen.getByText('Delivered')).toBeOnTheScreen();
+});
+
 describe('a running test that the teacher closes', () => {
   it('ends within a polling interval', async () => {
     const { closeTest } = await startTest();

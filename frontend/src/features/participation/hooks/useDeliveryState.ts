@@ -43,20 +43,23 @@ const GRADED_AT_CLOSING: DeliveryState = {
   tone: 'warning',
 };
 
-/** Returns true if the test closed before the student submitted, and all their answers counted. */
-function wasFullyGradedAtClosing(participation: StoredParticipation): boolean {
+/** Returns true if the student did not submit on this phone, and all of its answers counted. */
+function wasCountedWithoutSubmitting(participation: StoredParticipation): boolean {
   return (
     participation.endedBy !== 'student' &&
-    participation.submission?.endedBy === 'closing' &&
+    participation.submission !== null &&
     listUncountedAnswers(participation).length === 0
   );
 }
 
 export function useDeliveryState(participation: StoredParticipation): DeliveryState {
-  const { status } = participation;
+  const { status, submission } = participation;
   const { token } = useSession();
   if (status === 'queued' && token === null) {
     return SIGN_IN_NEEDED;
   }
-  return wasFullyGradedAtClosing(participation) ? GRADED_AT_CLOSING : DELIVERY_STATES[status];
+  if (status === 'rejected' && wasCountedWithoutSubmitting(participation)) {
+    return submission?.endedBy === 'closing' ? GRADED_AT_CLOSING : DELIVERY_STATES.delivered;
+  }
+  return DELIVERY_STATES[status];
 }
