@@ -1,5 +1,5 @@
 import {
-  calculateTopicRatings,
+  rateCountedAnswers,
   selectCountedAnswers,
   type RatedAnswer,
   type TopicRating,
@@ -25,7 +25,7 @@ export async function listRatingsAt(
     if (newAnswers.length > 0) {
       laterAnswers = laterAnswers.filter(answer => answer.recordedAt > cutoff);
       countedAnswers = selectCountedAnswers([...countedAnswers, ...newAnswers], resetAt);
-      ratings = calculateTopicRatings(countedAnswers, resetAt);
+      ratings = rateCountedAnswers(countedAnswers);
     }
     timeline.push(ratings);
   }
