@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -12,6 +12,13 @@ export default {
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/mockLibraries.ts'],
     setupFilesAfterEnv: ['./test/support/configureTests.ts'],
+    // The preset's own caller options, plus React Compiler, which the bundles are built with.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     clearMocks: true,
   })),
