@@ -32,10 +32,12 @@ interface AutoScrollViewProps extends Pick<
 export function AutoScrollView({
   visibleRange = CONTENT_START,
   cueColor,
+  horizontal,
   style,
-  ...scrollViewProps
+  contentContainerStyle,
+  children,
 }: AutoScrollViewProps): ReactElement {
-  const axis = scrollViewProps.horizontal ? 'x' : 'y';
+  const axis = horizontal ? 'x' : 'y';
   const dimension = axis === 'x' ? 'width' : 'height';
   const scrollViewRef = useRef<ScrollView>(null);
   const tracking = useScrollIntoView(axis, visibleRange, (offset, animated) =>
@@ -53,6 +55,7 @@ export function AutoScrollView({
     <View style={[styles.container, style]}>
       <ScrollView
         ref={scrollViewRef}
+        horizontal={horizontal}
         nestedScrollEnabled
         alwaysBounceHorizontal={false}
         alwaysBounceVertical={false}
@@ -69,8 +72,10 @@ export function AutoScrollView({
           updateMetrics({ contentSize: { width, height }[dimension] })
         }
         style={styles.scrollView}
-        {...scrollViewProps}
-      />
+        contentContainerStyle={contentContainerStyle}
+      >
+        {children}
+      </ScrollView>
       {hasOverflow && <OverflowCue axis={axis} color={cueColor} />}
     </View>
   );

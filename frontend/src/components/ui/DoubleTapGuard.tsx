@@ -3,14 +3,20 @@ import { View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
+interface DoubleTapGuardProps extends PropsWithChildren {
+  /** For buttons that stay mounted while hidden: a change has the same effect as mounting. */
+  resetKey?: number;
+}
+
 /** Ignores touches just after mounting, for buttons that replace the one under the user's finger. */
-export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
-  const [isBlocking, setIsBlocking] = useState(true);
+export function DoubleTapGuard({ resetKey = 0, children }: DoubleTapGuardProps): ReactElement {
+  const [unblockedKey, setUnblockedKey] = useState<number | null>(null);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_INTERVAL_MS);
+    const timeoutId = setTimeout(() => setUnblockedKey(resetKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
-  }, []);
+  }, [resetKey]);
 
-  return <View style={{ pointerEvents: isBlocking ? 'none' : 'auto' }}>{children}</View>;
+  const pointerEvents = unblockedKey === resetKey ? 'auto' : 'none';
+  return <View style={{ pointerEvents }}>{children}</View>;
 }

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ColorName } from '../../../constants/colors';
 import { useThemeColors } from './useThemeColors';
@@ -12,11 +12,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  color = 'text',
-}: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   const colors = useThemeColors();
   return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
-});
+}

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '../../../constants/colors';
-import { CONTENT_COLUMN, RADIUS, SPACING } from '../../../constants/layout';
+import { CONTENT_COLUMN, HIDDEN, RADIUS, SPACING } from '../../../constants/layout';
 import { useThemeColors } from './useThemeColors';
 
 interface BottomPanelProps extends PropsWithChildren {
@@ -33,8 +33,18 @@ export function BottomPanel({
   return <View style={[styles.panel, themedStyle, !isBelowFooter && edgeStyle]}>{children}</View>;
 }
 
+interface ScreenFooterProps extends Omit<BottomPanelProps, 'isBelowFooter'> {
+  /** Keeps the footer mounted, so that showing it is quick. */
+  isHidden?: boolean;
+}
+
 /** Holds a screen's main actions, and stays above the keyboard. */
-export function ScreenFooter({ children, ...panelProps }: BottomPanelProps): ReactElement {
+export function ScreenFooter({
+  isHidden = false,
+  color,
+  isAboveTabBar,
+  children,
+}: ScreenFooterProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const coveredInset = Math.max(insets.bottom - SPACING.sm, 0);
@@ -43,8 +53,8 @@ export function ScreenFooter({ children, ...panelProps }: BottomPanelProps): Rea
     transform: [{ translateY: Math.min(keyboardOffset.get() + coveredInset, 0) }],
   }));
   return (
-    <Animated.View style={keyboardStyle}>
-      <BottomPanel {...panelProps}>
+    <Animated.View style={[keyboardStyle, isHidden && HIDDEN]}>
+      <BottomPanel color={color} isAboveTabBar={isAboveTabBar}>
         <View style={styles.content}>{children}</View>
       </BottomPanel>
     </Animated.View>

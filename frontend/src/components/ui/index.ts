@@ -40,5 +40,6 @@ export * from './toggleSelection';
 export * from './Touchable';
 export * from './useAnnouncement';
 export * from './useCopyAction';
+export * from './useIsShortWindow';
 export * from './useThemeColors';
 export * from './WindowDots';

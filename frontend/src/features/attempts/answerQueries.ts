@@ -1,6 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 
-import type { SqlReader, SqlTransaction } from '../../services/database';
+import type { SqlReader, SqlTransaction, SqlValue } from '../../services/database';
 import type { Answer, AnsweredTask, Attempt } from './attempt';
 import { parseStoredTask } from './taskQueries';
 
@@ -42,22 +42,45 @@ export async function insertAnswer(
   return changes === 1;
 }
 
-export async function listAnsweredTasks(
+async function selectAnsweredTasks(
   reader: SqlReader,
-  attemptId: string
+  clauses: string,
+  params: SqlValue[]
 ): Promise<AnsweredTask[]> {
   const rows = await reader.getAllAsync<AnswerRow>(
     `SELECT id, task_index AS taskIndex, given, correct, misconception_id AS misconceptionId, ms,
        recorded_at AS recordedAt, task_json AS taskJson
-     FROM answers JOIN attempt_tasks USING (attempt_id, task_index)
-     WHERE attempt_id = ? ORDER BY task_index`,
-    [attemptId]
+     FROM answers JOIN attempt_tasks USING (attempt_id, task_index) ${clauses}`,
+    params
   );
   return rows.map(({ taskJson, correct, ...row }) => ({
     ...row,
     correct: correct === 1,
     task: parseStoredTask(taskJson),
   }));
+}
+
+export function listAnsweredTasks(reader: SqlReader, attemptId: string): Promise<AnsweredTask[]> {
+  return selectAnsweredTasks(reader, 'WHERE attempt_id = ? ORDER BY task_index', [attemptId]);
+}
+
+export interface AttemptTaskKey {
+  attemptId: string;
+  taskIndex: number;
+}
+
+/** Returns null for another owner's attempt, and for a task without a stored answer. */
+export async function findAnsweredTask(
+  reader: SqlReader,
+  ownerId: string,
+  { attemptId, taskIndex }: AttemptTaskKey
+): Promise<AnsweredTask | null> {
+  const [answer] = await selectAnsweredTasks(
+    reader,
+    'WHERE attempt_id = ? AND task_index = ? AND owner_id = ?',
+    [attemptId, taskIndex, ownerId]
+  );
+  return answer ?? null;
 }
 
 export async function countAnswers(reader: SqlReader, attemptId: string): Promise<number> {

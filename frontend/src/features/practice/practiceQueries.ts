@@ -4,7 +4,7 @@ import type { SqlReader, SqlTransaction } from '../../services/database';
 import { abandonPractice } from '../attempts/abandonPractice';
 import { countAnswers, insertAnswer } from '../attempts/answerQueries';
 import { listTopics, type AnsweredTask, type Attempt } from '../attempts/attempt';
-import { findAttempt, findUnfinishedPractice, saveAttempt } from '../attempts/attemptQueries';
+import { findUnfinishedPractice, saveAttempt } from '../attempts/attemptQueries';
 import { insertTasks, listTasks } from '../attempts/taskQueries';
 
 type AttemptKey = Pick<Attempt, 'id' | 'ownerId'>;
@@ -59,23 +59,21 @@ export async function loadUnfinishedPractice(
 /** Stores a task's first answer. The answer to the last task also finishes the attempt. */
 export async function recordPracticeAnswer(
   transaction: SqlTransaction,
-  { id, ownerId }: AttemptKey,
+  attempt: AttemptKey,
   answer: AnsweredTask
 ): Promise<void> {
-  const attempt = await findAttempt(transaction, ownerId, id);
-  if (attempt?.state !== 'in_progress') {
-    throw new Error(`attempt "${id}" is not in progress for ownerId "${ownerId}"`);
-  }
+  const { id, ownerId } = attempt;
   const isFirstAnswer = await insertAnswer(transaction, attempt, answer);
   if (!isFirstAnswer) {
     return;
   }
-  const isLastTask = answer.taskIndex === attempt.taskCount - 1;
-  await saveAttempt(transaction, {
-    ...attempt,
-    state: isLastTask ? 'finished' : 'in_progress',
-    correctCount: (attempt.correctCount ?? 0) + Number(answer.correct),
-    durationMs: attempt.durationMs + answer.ms,
-    finishedAt: isLastTask ? answer.recordedAt : null,
-  });
+  const { changes } = await transaction.runAsync(
+    `UPDATE attempts SET correct_count = correct_count + ?1, duration_ms = duration_ms + ?2,
+       state = iif(task_count = ?3, 'finished', state), finished_at = iif(task_count = ?3, ?4, NULL)
+     WHERE id = ?5 AND owner_id = ?6 AND state = 'in_progress'`,
+    [Number(answer.correct), answer.ms, answer.taskIndex + 1, answer.recordedAt, id, ownerId]
+  );
+  if (changes === 0) {
+    throw new Error(`attempt "${id}" is not in progress for ownerId "${ownerId}"`);
+  }
 }

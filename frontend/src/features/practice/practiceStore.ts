@@ -20,6 +20,10 @@ interface PracticeState {
 
 export type PracticeStore = StoreApi<PracticeState>;
 
+export function getAnswerCount({ taskIndex, verdict }: PracticeState): number {
+  return taskIndex + (verdict === null ? 0 : 1);
+}
+
 export function createPracticeStore(initialTaskIndex: number): PracticeStore {
   return createStore<PracticeState>((set, get) => ({
     taskIndex: initialTaskIndex,

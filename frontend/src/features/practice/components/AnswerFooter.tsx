@@ -1,16 +1,16 @@
 import { isAnswered } from '@dry-run/domain';
 import type { GeneratedTask } from '@dry-run/engine';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { HIDDEN } from '../../../../constants/layout';
 import {
   Button,
   DoubleTapGuard,
   Row,
   ScreenFooter,
   StorageErrorNotice,
+  useIsShortWindow,
 } from '../../../components/ui';
 import type { Attempt } from '../../attempts/attempt';
 import { AnswerEntry } from '../../task/components/AnswerEntry';
@@ -24,7 +24,10 @@ interface AnswerFooterProps {
 }
 
 export function AnswerFooter({ store, attempt, task }: AnswerFooterProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const taskIndex = useStore(store, state => state.taskIndex);
   const draftAnswer = useStore(store, state => state.draftAnswer);
+  const setDraftAnswer = useStore(store, state => state.setDraftAnswer);
   const isChecked = useStore(store, state => state.verdict !== null);
   const hasSaveFailed = useStore(store, state => state.saveStatus === 'failed');
   const checkAnswer = useCheckAnswer(store, attempt, task);
@@ -37,35 +40,33 @@ export function AnswerFooter({ store, attempt, task }: AnswerFooterProps): React
   }
 
   return (
-    <View style={isChecked && HIDDEN}>
-      <ScreenFooter>
-        {hasSaveFailed && <StorageErrorNotice title="Your answer was not saved" />}
-        <AnswerEntry
-          task={isChecked ? null : task}
-          value={draftAnswer}
-          onChange={store.getState().setDraftAnswer}
-          onSubmit={checkDraftAnswer}
-        />
-        {!isChecked && (
-          <DoubleTapGuard>
-            <Row gap="md">
-              <Button
-                label="Skip"
-                variant="secondary"
-                onPress={() => checkAnswer('')}
-                style={styles.skip}
-              />
-              <Button
-                label="Check"
-                isDisabled={isBlank}
-                onPress={checkDraftAnswer}
-                style={styles.check}
-              />
-            </Row>
-          </DoubleTapGuard>
-        )}
-      </ScreenFooter>
-    </View>
+    <ScreenFooter isHidden={isChecked}>
+      {hasSaveFailed && <StorageErrorNotice title="Your answer was not saved" />}
+      <AnswerEntry
+        task={isChecked ? null : task}
+        value={draftAnswer}
+        onChange={setDraftAnswer}
+        onSubmit={checkDraftAnswer}
+      />
+      <DoubleTapGuard resetKey={taskIndex}>
+        <Row gap="md">
+          <Button
+            label="Skip"
+            variant="secondary"
+            isCompact={isShortWindow}
+            onPress={() => checkAnswer('')}
+            style={styles.skip}
+          />
+          <Button
+            label="Check"
+            isCompact={isShortWindow}
+            isDisabled={isBlank}
+            onPress={checkDraftAnswer}
+            style={styles.check}
+          />
+        </Row>
+      </DoubleTapGuard>
+    </ScreenFooter>
   );
 }
 

@@ -1,89 +1,30 @@
+import type { GeneratedTask } from '@dry-run/engine';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
-import { TONES } from '../../../../constants/colors';
-import { SPACING } from '../../../../constants/layout';
-import {
-  Button,
-  ButtonRow,
-  DoubleTapGuard,
-  Icon,
-  InlineCodeText,
-  Row,
-  ScreenFooter,
-  Text,
-  useAnnouncement,
-} from '../../../components/ui';
-import { formatInlineAnswer } from '../../task/formatInlineAnswer';
-import type { Verdict } from '../practiceStore';
-
-/** With large text, a long explanation scrolls instead of covering the listing. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.35;
-
-function getExplanation({ given, correct, diagnosis }: Verdict): string {
-  if (correct) {
-    return '';
-  }
-  if (given === '') {
-    return 'A skipped task counts as wrong. Step through it to see how it works.';
-  }
-  return diagnosis?.explanation ?? 'Step through the program to see where your answer differs.';
-}
+import { Button, ButtonRow, DoubleTapGuard, ScreenFooter } from '../../../components/ui';
+import { getAnswerCount, type PracticeStore } from '../practiceStore';
+import { VerdictSummary } from './VerdictSummary';
 
 interface FeedbackPanelProps {
-  verdict: Verdict;
-  expected: string;
-  /** False for a multiple-choice task, whose options already show the given answer. */
-  isGivenShown: boolean;
+  store: PracticeStore;
+  task: GeneratedTask;
   onStepThrough: () => void;
   onNext: () => void;
 }
 
 export function FeedbackPanel({
-  verdict,
-  expected,
-  isGivenShown,
+  store,
+  task,
   onStepThrough,
   onNext,
 }: FeedbackPanelProps): ReactElement {
-  const { height } = useWindowDimensions();
-  const { foreground, background } = verdict.correct ? TONES.correct : TONES.warning;
-  const title = verdict.correct ? 'Correct' : 'Incorrect';
-  const explanation = getExplanation(verdict);
-  useAnnouncement(`${title}. Expected ${expected}. ${explanation.replaceAll('`', '')}`);
+  const verdict = useStore(store, state => state.verdict);
+  const answerCount = useStore(store, getAnswerCount);
   return (
-    <ScreenFooter color={background}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ flexGrow: 0, maxHeight: height * MAX_WINDOW_HEIGHT_FRACTION }}
-        contentContainerStyle={styles.content}
-      >
-        <Row canWrap style={styles.titleLine}>
-          <Row gap="sm">
-            <Icon
-              name={verdict.correct ? 'check-circle' : 'x-circle'}
-              size={22}
-              color={foreground}
-            />
-            <Text role="heading" variant="title" color={foreground}>
-              {title}
-            </Text>
-          </Row>
-          <Text style={styles.expected}>
-            Expected <Text font="codeBold">{formatInlineAnswer(expected)}</Text>
-          </Text>
-        </Row>
-        {isGivenShown && !verdict.correct && verdict.given !== '' && (
-          <Text variant="small">
-            You answered{' '}
-            <Text variant="small" font="codeBold">
-              {verdict.given}
-            </Text>
-          </Text>
-        )}
-        {explanation !== '' && <InlineCodeText variant="small">{explanation}</InlineCodeText>}
-      </ScrollView>
-      <DoubleTapGuard>
+    <ScreenFooter isHidden={!verdict} color={verdict?.correct ? 'correctTint' : 'warningTint'}>
+      {verdict && <VerdictSummary task={task} verdict={verdict} />}
+      <DoubleTapGuard resetKey={answerCount}>
         <ButtonRow>
           <Button
             label="Step through"
@@ -97,9 +38,3 @@ export function FeedbackPanel({
     </ScreenFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  titleLine: { justifyContent: 'space-between', columnGap: SPACING.md, rowGap: SPACING.xs },
-  expected: { flexShrink: 1 },
-});

@@ -4,12 +4,11 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ConfirmDialog, navigateBack, Screen, StorageErrorNotice } from '../../../components/ui';
-import { formatCount } from '../../../formatting/formatCount';
 import { abandonPractice } from '../../attempts/abandonPractice';
 import { useHistoryMutation } from '../../rating/hooks/useHistoryMutation';
 import { TaskHeader } from '../../task/components/TaskHeader';
 import type { UnfinishedPractice } from '../practiceQueries';
-import { createPracticeStore } from '../practiceStore';
+import { createPracticeStore, getAnswerCount } from '../practiceStore';
 import { AnswerFooter } from './AnswerFooter';
 import { FeedbackPanel } from './FeedbackPanel';
 import { PracticeBody } from './PracticeBody';
@@ -18,27 +17,27 @@ function describeQuitting(answerCount: number, taskCount: number): string {
   if (answerCount === 0) {
     return 'You have not checked an answer yet, so nothing will be saved.';
   }
-  return `Your ${formatCount(answerCount, 'checked answer')} will count. The ${formatCount(taskCount - answerCount, 'remaining task')} will be dropped.`;
+  return `You have checked ${answerCount} of ${taskCount} tasks. What you checked will count, and the rest will be dropped.`;
 }
 
 export function PracticeAttempt({ practice }: { practice: UnfinishedPractice }): ReactElement {
   const { attempt, tasks } = practice;
   const [store] = useState(() => createPracticeStore(practice.answerCount));
   const taskIndex = useStore(store, state => state.taskIndex);
-  const verdict = useStore(store, state => state.verdict);
-  const answerCount = taskIndex + (verdict ? 1 : 0);
+  const answerCount = useStore(store, getAnswerCount);
+  const showNextTask = useStore(store, state => state.showNextTask);
   const [isQuitDialogOpen, setIsQuitDialogOpen] = useState(false);
   const quitMutation = useHistoryMutation(abandonPractice);
   const hasQuit = quitMutation.isSuccess;
   const isFinished = answerCount === tasks.length;
   const task = tasks[taskIndex];
 
-  function leaveScreen(): void {
-    if (answerCount === 0) {
-      navigateBack();
-    } else {
-      router.replace(`/attempts/${attempt.id}`);
-    }
+  function openResult(): void {
+    router.replace(`/attempts/${attempt.id}`);
+  }
+
+  function openTrace(): void {
+    router.navigate(`/attempts/${attempt.id}/${store.getState().taskIndex}`);
   }
 
   function openQuitDialog(): void {
@@ -48,7 +47,7 @@ export function PracticeAttempt({ practice }: { practice: UnfinishedPractice }):
   usePreventRemove(!isFinished && !hasQuit, openQuitDialog);
 
   // Navigation waits for the render in which usePreventRemove stops blocking it.
-  const leaveAfterQuit = useEffectEvent(leaveScreen);
+  const leaveAfterQuit = useEffectEvent(() => (answerCount === 0 ? navigateBack() : openResult()));
   useEffect(() => {
     if (hasQuit) {
       leaveAfterQuit();
@@ -62,17 +61,16 @@ export function PracticeAttempt({ practice }: { practice: UnfinishedPractice }):
         taskCount={tasks.length}
         answerCount={answerCount}
         closeLabel="Quit practice"
-        onClose={isFinished ? leaveScreen : openQuitDialog}
+        onClose={isFinished ? openResult : openQuitDialog}
       />
       <PracticeBody store={store} tasks={tasks} />
       {task && <AnswerFooter store={store} attempt={attempt} task={task} />}
-      {task && verdict && (
+      {task && (
         <FeedbackPanel
-          verdict={verdict}
-          expected={task.expected}
-          isGivenShown={!task.options}
-          onStepThrough={() => router.navigate(`/attempts/${attempt.id}/${taskIndex}`)}
-          onNext={isFinished ? leaveScreen : store.getState().showNextTask}
+          store={store}
+          task={task}
+          onStepThrough={openTrace}
+          onNext={taskIndex === tasks.length - 1 ? openResult : showNextTask}
         />
       )}
       {isQuitDialogOpen && !hasQuit && (

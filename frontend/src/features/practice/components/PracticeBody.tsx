@@ -1,5 +1,5 @@
 import type { GeneratedTask } from '@dry-run/engine';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { HIDDEN } from '../../../../constants/layout';
@@ -8,33 +8,56 @@ import { OptionList } from '../../task/components/OptionList';
 import { TaskStatement } from '../../task/components/TaskStatement';
 import type { PracticeStore } from '../practiceStore';
 
-interface TaskPageProps {
-  task: GeneratedTask;
-  selectedOption: string;
-  isChecked: boolean;
-  onSelect: (option: string) => void;
+interface TaskOptionsProps {
+  store: PracticeStore;
+  taskIndex: number;
+  options: readonly string[];
+  expected: string;
 }
 
-const TaskPage = memo(function TaskPage({
-  task,
-  selectedOption,
-  isChecked,
-  onSelect,
-}: TaskPageProps): ReactElement {
-  return (
-    <ScreenBody>
-      <TaskStatement task={task} />
-      {task.options && (
-        <OptionList
-          options={task.options}
-          given={selectedOption}
-          expected={isChecked ? task.expected : undefined}
-          onSelect={isChecked ? undefined : onSelect}
-        />
-      )}
-    </ScreenBody>
+function TaskOptions({ store, taskIndex, options, expected }: TaskOptionsProps): ReactElement {
+  const given = useStore(store, state =>
+    state.taskIndex === taskIndex ? (state.verdict?.given ?? state.draftAnswer) : ''
   );
-});
+  const isChecked = useStore(
+    store,
+    state => state.taskIndex === taskIndex && state.verdict !== null
+  );
+  const setDraftAnswer = useStore(store, state => state.setDraftAnswer);
+  return (
+    <OptionList
+      options={options}
+      given={given}
+      expected={isChecked ? expected : undefined}
+      onSelect={isChecked ? undefined : setDraftAnswer}
+    />
+  );
+}
+
+interface TaskPageProps {
+  store: PracticeStore;
+  taskIndex: number;
+  task: GeneratedTask;
+  isHidden: boolean;
+}
+
+function TaskPage({ store, taskIndex, task, isHidden }: TaskPageProps): ReactElement {
+  return (
+    <Column isFlexible style={isHidden && HIDDEN}>
+      <ScreenBody>
+        <TaskStatement task={task} />
+        {task.options && (
+          <TaskOptions
+            store={store}
+            taskIndex={taskIndex}
+            options={task.options}
+            expected={task.expected}
+          />
+        )}
+      </ScreenBody>
+    </Column>
+  );
+}
 
 interface PracticeBodyProps {
   store: PracticeStore;
@@ -43,21 +66,17 @@ interface PracticeBodyProps {
 
 /** Shows the current task. The next one renders hidden after the verdict, so that Next is instant. */
 export function PracticeBody({ store, tasks }: PracticeBodyProps): ReactElement[] {
-  const { taskIndex, draftAnswer, verdict, setDraftAnswer } = useStore(store);
-  const isChecked = verdict !== null;
+  const taskIndex = useStore(store, state => state.taskIndex);
+  const isChecked = useStore(store, state => state.verdict !== null);
   const isNextTaskRendered = useDeferredValue(isChecked) && isChecked;
   const renderedTasks = tasks.slice(taskIndex, taskIndex + (isNextTaskRendered ? 2 : 1));
-  return renderedTasks.map((task, offset) => {
-    const hasActiveOptions = offset === 0 && task.options !== undefined;
-    return (
-      <Column key={taskIndex + offset} isFlexible style={offset > 0 && HIDDEN}>
-        <TaskPage
-          task={task}
-          selectedOption={hasActiveOptions ? (verdict?.given ?? draftAnswer) : ''}
-          isChecked={hasActiveOptions && isChecked}
-          onSelect={setDraftAnswer}
-        />
-      </Column>
-    );
-  });
+  return renderedTasks.map((task, offset) => (
+    <TaskPage
+      key={taskIndex + offset}
+      store={store}
+      taskIndex={taskIndex + offset}
+      task={task}
+      isHidden={offset > 0}
+    />
+  ));
 }

@@ -4,10 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { AutoScrollView } from '../../../components/AutoScrollView';
-import { Row, Text } from '../../../components/ui';
+import { Row, Text, useIsShortWindow } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
 import { describeVariable } from '../describeVariable';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { ArrayCell, getCellAccess } from './ArrayCell';
 
 const CELL_GAP = 3;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
@@ -10,10 +10,7 @@ interface OutputCardProps {
   previousOutput: string;
 }
 
-export const OutputCard = memo(function OutputCard({
-  output,
-  previousOutput,
-}: OutputCardProps): ReactElement {
+export function OutputCard({ output, previousOutput }: OutputCardProps): ReactElement {
   return (
     <Card
       accessible
@@ -40,7 +37,7 @@ export const OutputCard = memo(function OutputCard({
       </Column>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md },

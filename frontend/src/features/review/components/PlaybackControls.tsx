@@ -1,24 +1,18 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
-import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../../constants/layout';
 import {
   Button,
   IconButton,
   Row,
   ScreenFooter,
-  Slider,
-  Text,
   useThemeColors,
   type IconName,
 } from '../../../components/ui';
-import { formatStepCounter } from '../describeStep';
-import type { Playback } from '../hooks/usePlayback';
-
-/** Reserves the counter's width, so that the slider does not resize during a drag. */
-const COUNTER_CHARACTER_WIDTH = 7.6;
+import { usePlayback } from '../hooks/usePlayback';
+import { Scrubber } from './Scrubber';
 
 function getPlayAction(isPlaying: boolean, isAtEnd: boolean): { icon: IconName; label: string } {
   if (isPlaying) {
@@ -27,72 +21,60 @@ function getPlayAction(isPlaying: boolean, isAtEnd: boolean): { icon: IconName; 
   return isAtEnd ? { icon: 'rotate-ccw', label: 'Play again' } : { icon: 'play', label: 'Play' };
 }
 
-export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
-  const { run, runIndex, stepIndex, isPlaying, hasNextRun, seekTo, togglePlayback } = playback;
+function PlaybackButtons(): ReactElement {
   const colors = useThemeColors();
-  const stepCount = run.steps.length;
-  const isAtEnd = stepIndex === stepCount - 1;
-  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_BAR_FONT_SCALE);
-  const counterWidth =
-    formatStepCounter(stepCount - 1, run).length * COUNTER_CHARACTER_WIDTH * fontScale;
+  const isPlaying = usePlayback(state => state.isPlaying);
+  const isAtStart = usePlayback(state => state.stepIndex === 0);
+  const isAtEnd = usePlayback(state => state.isAtEnd);
+  const nextRunIndex = usePlayback(state => (state.hasNextRun ? state.runIndex + 1 : null));
+  const seekTo = usePlayback(state => state.seekTo);
+  const seekBy = usePlayback(state => state.seekBy);
+  const togglePlayback = usePlayback(state => state.togglePlayback);
 
-  function selectStep(index: number): void {
-    if (index !== stepIndex) {
-      void selectionAsync();
-      seekTo({ runIndex, stepIndex: index });
-    }
+  function moveBy(stepCount: number): void {
+    void selectionAsync();
+    seekBy(stepCount);
   }
 
   function getForwardAction(): ComponentProps<typeof Button> {
-    if (isAtEnd && hasNextRun) {
-      return { label: 'Next run', onPress: () => seekTo({ runIndex: runIndex + 1, stepIndex: 0 }) };
+    if (isAtEnd && nextRunIndex !== null) {
+      return { label: 'Next run', onPress: () => seekTo({ runIndex: nextRunIndex, stepIndex: 0 }) };
     }
     return {
       label: isAtEnd ? 'End' : 'Step',
       trailingIcon: isAtEnd ? 'check' : 'chevron-right',
       isDisabled: isAtEnd,
-      onPress: () => selectStep(stepIndex + 1),
+      onPress: () => moveBy(1),
     };
   }
 
   return (
+    <Row gap="md">
+      <Button
+        label="Back"
+        variant="secondary"
+        leadingIcon="chevron-left"
+        isDisabled={isAtStart}
+        onPress={() => moveBy(-1)}
+        style={styles.stepButton}
+      />
+      <IconButton
+        {...getPlayAction(isPlaying, isAtEnd)}
+        iconSize={20}
+        onPress={togglePlayback}
+        style={[styles.playButton, { backgroundColor: colors.fill }]}
+      />
+      <Button {...getForwardAction()} style={styles.stepButton} />
+    </Row>
+  );
+}
+
+export function PlaybackControls(): ReactElement {
+  return (
     <ScreenFooter>
       <View style={styles.controls}>
-        <Row gap="sm" style={styles.scrubber}>
-          {stepCount > 1 && (
-            <Slider
-              label="Current step"
-              value={stepIndex + 1}
-              min={1}
-              max={stepCount}
-              onChange={stepNumber => selectStep(Math.round(stepNumber) - 1)}
-            />
-          )}
-          <Text
-            variant="label"
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-            style={[styles.counter, { minWidth: counterWidth }]}
-          >
-            {formatStepCounter(stepIndex, run)}
-          </Text>
-        </Row>
-        <Row gap="md">
-          <Button
-            label="Back"
-            variant="secondary"
-            leadingIcon="chevron-left"
-            isDisabled={stepIndex === 0}
-            onPress={() => selectStep(stepIndex - 1)}
-            style={styles.stepButton}
-          />
-          <IconButton
-            {...getPlayAction(isPlaying, isAtEnd)}
-            iconSize={20}
-            onPress={togglePlayback}
-            style={[styles.playButton, { backgroundColor: colors.fill }]}
-          />
-          <Button {...getForwardAction()} style={styles.stepButton} />
-        </Row>
+        <Scrubber />
+        <PlaybackButtons />
       </View>
     </ScreenFooter>
   );
@@ -101,8 +83,6 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactEle
 const styles = StyleSheet.create({
   // The slider's touch target overlaps the footer's padding.
   controls: { marginTop: -SPACING.md },
-  scrubber: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  counter: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   stepButton: { flex: 1 },
   playButton: { width: BUTTON_HEIGHT, height: BUTTON_HEIGHT, borderRadius: RADIUS.button },
 });

@@ -10,18 +10,18 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CONTENT_COLUMN, SPACING } from '../../../../constants/layout';
+import { usePlayback } from '../hooks/usePlayback';
 
 const PANE_MARGIN = SPACING.sm;
 
 interface PlayerBodyProps extends PropsWithChildren {
-  /** Each increase scrolls the panes into view. */
-  actionCount: number;
   /** Renders the panes below `children`, given the height that is visible at once. */
   renderPanes: (maxHeight: number) => ReactNode;
 }
 
 /** Opens on `children`, and scrolls them away as far as the panes need once the user steps. */
-export function PlayerBody({ actionCount, renderPanes, children }: PlayerBodyProps): ReactElement {
+export function PlayerBody({ renderPanes, children }: PlayerBodyProps): ReactElement {
+  const actionCount = usePlayback(state => state.actionCount);
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);

@@ -1,5 +1,5 @@
 import type { TraceRun } from '@dry-run/engine';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
@@ -7,7 +7,7 @@ import { AutoScrollView } from '../../../components/AutoScrollView';
 import type { ContentRange } from '../../../components/scrollOffset';
 import { Column, Icon, Row, Text, Touchable, useThemeColors } from '../../../components/ui';
 import { formatInlineAnswer } from '../../task/formatInlineAnswer';
-import type { TracePosition } from '../tracePosition';
+import { usePlayback } from '../hooks/usePlayback';
 
 interface RunOptionProps {
   run: TraceRun;
@@ -49,18 +49,10 @@ function RunOption({ run, isSelected, onPress, onLayout }: RunOptionProps): Reac
   );
 }
 
-interface RunPickerProps {
-  runs: readonly TraceRun[];
-  runIndex: number;
-  onSeek: (position: TracePosition) => void;
-}
-
 /** Offers one run per input of the question, each with what it prints. */
-export const RunPicker = memo(function RunPicker({
-  runs,
-  runIndex,
-  onSeek,
-}: RunPickerProps): ReactElement {
+export function RunPicker({ runs }: { runs: readonly TraceRun[] }): ReactElement {
+  const runIndex = usePlayback(state => state.runIndex);
+  const seekTo = usePlayback(state => state.seekTo);
   const [optionRanges, setOptionRanges] = useState<Record<number, ContentRange>>({});
 
   function recordOptionLayout(index: number, { nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -81,14 +73,14 @@ export const RunPicker = memo(function RunPicker({
             key={run.label}
             run={run}
             isSelected={index === runIndex}
-            onPress={() => onSeek({ runIndex: index, stepIndex: 0 })}
+            onPress={() => seekTo({ runIndex: index, stepIndex: 0 })}
             onLayout={event => recordOptionLayout(index, event)}
           />
         ))}
       </Row>
     </AutoScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },

@@ -4,10 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
 import { TEXT_VARIANTS } from '../../../../constants/typography';
-import { Card, Icon, Row, Text } from '../../../components/ui';
+import { Card, Icon, Row, Text, useIsShortWindow } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
 import { describeVariable } from '../describeVariable';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const VALUE_FONT_SIZE = 18;
 const ARROW_SIZE = 12;

@@ -6,6 +6,7 @@ import type { ColorName } from '../../../../constants/colors';
 import { Text } from '../../../components/ui';
 import { describeStep, getStepPhrase } from '../describeStep';
 import { usePeakHeight } from '../hooks/usePeakHeight';
+import { usePlayback } from '../hooks/usePlayback';
 
 function getResultColor({ isConditionTrue }: TraceStep): ColorName {
   if (isConditionTrue === null) {
@@ -14,19 +15,15 @@ function getResultColor({ isConditionTrue }: TraceStep): ColorName {
   return isConditionTrue ? 'correct' : 'warning';
 }
 
-interface StepExpressionProps {
-  step: TraceStep;
-  lang: Lang;
-}
-
-/** The current statement with its values filled in: "Line 3  s = 10 + 4 * 2 = 18". */
-export function StepExpression({ step, lang }: StepExpressionProps): ReactElement {
+/** The current statement with its values filled in: "Line 3: s = 10 + 4 * 2 = 18". */
+export function StepExpression({ lang }: { lang: Lang }): ReactElement {
+  const step = usePlayback(state => state.step);
   const [minHeight, recordLayout] = usePeakHeight();
   const { prefix, connector, result } = getStepPhrase(step);
   return (
     <View accessible role="group" aria-label={describeStep(step, lang)} style={{ minHeight }}>
       <Text variant="small" color="secondaryText" onLayout={recordLayout} style={styles.sentence}>
-        {`Line ${step.lines.first}  ${prefix}`}
+        {`Line ${step.lines.first}:  ${prefix}`}
         <Text font="code" style={styles.code}>
           {step.expression}
         </Text>

@@ -1,25 +1,21 @@
 import { diagnoseAnswer, parseQuestion, type Trace } from '@dry-run/engine';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Column, Text } from '../../../components/ui';
-import { findMisreadStep, type TracePosition } from '../tracePosition';
+import { usePlayback } from '../hooks/usePlayback';
+import { findMisreadStep } from '../tracePosition';
 import { AnswerTiles, type AnswerTilesProps } from './AnswerTiles';
 import { DiagnosisCard } from './DiagnosisCard';
 
 interface TaskSummaryProps extends AnswerTilesProps {
   trace: Trace;
-  onSeek: (position: TracePosition) => void;
 }
 
 /** The question, the answers, and the misconception that explains a wrong one. */
-export const TaskSummary = memo(function TaskSummary({
-  trace,
-  onSeek,
-  ...tileProps
-}: TaskSummaryProps): ReactElement {
+export function TaskSummary({ trace, ...tileProps }: TaskSummaryProps): ReactElement {
   const { task, answer } = tileProps;
-  const given = answer?.given ?? '';
-  const diagnosis = useMemo(() => diagnoseAnswer(task, given), [task, given]);
+  const seekTo = usePlayback(state => state.seekTo);
+  const diagnosis = diagnoseAnswer(task, answer?.given ?? '');
   const position = diagnosis && findMisreadStep(trace, diagnosis);
   return (
     <Column gap="sm">
@@ -30,9 +26,9 @@ export const TaskSummary = memo(function TaskSummary({
       {diagnosis && (
         <DiagnosisCard
           diagnosis={diagnosis}
-          onShowLine={position ? () => onSeek(position) : undefined}
+          onShowLine={position ? () => seekTo(position) : undefined}
         />
       )}
     </Column>
   );
-});
+}

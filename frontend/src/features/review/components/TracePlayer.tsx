@@ -1,9 +1,12 @@
-import type { Trace } from '@dry-run/engine';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { Lang, Trace } from '@dry-run/engine';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Screen, useAnnouncement } from '../../../components/ui';
 import { describeStep, formatStepCounter } from '../describeStep';
-import { usePlayback } from '../hooks/usePlayback';
+import { PlaybackContext, usePlayback } from '../hooks/usePlayback';
+import { usePlaybackTimer } from '../hooks/usePlaybackTimer';
+import { createPlaybackStore } from '../playbackStore';
 import type { AnswerTilesProps } from './AnswerTiles';
 import { PlaybackControls } from './PlaybackControls';
 import { PlayerBody } from './PlayerBody';
@@ -12,54 +15,45 @@ import { RunPicker } from './RunPicker';
 import { TaskSummary } from './TaskSummary';
 import { ViewSwitchHeader, type PlayerView } from './ViewSwitch';
 
-function StepAnnouncement({ message }: { message: string }): null {
-  useAnnouncement(message);
+function StepAnnouncement({ lang }: { lang: Lang }): null {
+  const { run, step, stepIndex } = usePlayback(state => state);
+  useAnnouncement(`${describeStep(step, lang)}. ${formatStepCounter(stepIndex, run)}.`);
   return null;
 }
 
 interface TracePlayerProps extends AnswerTilesProps {
+  /** Read on mount only, so another trace needs another `key`. */
   trace: Trace;
 }
 
 /** The whole "Step through" screen for a task that has a trace. */
 export function TracePlayer(props: TracePlayerProps): ReactElement {
   const { task, trace } = props;
-  const playback = usePlayback(trace);
-  const { run, runIndex, step, stepIndex, actionCount, seekTo, pausePlayback } = playback;
+  const [store] = useState(() => createPlaybackStore(trace));
+  const hasUserActed = useStore(store, state => state.actionCount > 0);
   const [view, setView] = useState<PlayerView>('variables');
-  const selectView = useCallback(
-    (nextView: PlayerView) => {
-      setView(nextView);
-      pausePlayback();
-    },
-    [pausePlayback]
-  );
+  usePlaybackTimer(store);
+
+  function selectView(nextView: PlayerView): void {
+    setView(nextView);
+    store.getState().pausePlayback();
+  }
+
   return (
-    <Screen>
-      <ViewSwitchHeader topic={task.topic} view={view} onViewChange={selectView} />
-      <PlayerBody
-        actionCount={actionCount}
-        renderPanes={maxHeight => (
-          <PlayerPanes
-            task={task}
-            playback={playback}
-            view={view}
-            onViewChange={selectView}
-            maxHeight={maxHeight}
-          />
-        )}
-      >
-        <TaskSummary {...props} onSeek={seekTo} />
-        {trace.runs.length > 1 && (
-          <RunPicker runs={trace.runs} runIndex={runIndex} onSeek={seekTo} />
-        )}
-      </PlayerBody>
-      <PlaybackControls playback={playback} />
-      {actionCount > 0 && (
-        <StepAnnouncement
-          message={`${describeStep(step, task.lang)}. ${formatStepCounter(stepIndex, run)}.`}
-        />
-      )}
-    </Screen>
+    <PlaybackContext value={store}>
+      <Screen>
+        <ViewSwitchHeader topic={task.topic} view={view} onViewChange={selectView} />
+        <PlayerBody
+          renderPanes={maxHeight => (
+            <PlayerPanes task={task} view={view} onViewChange={selectView} maxHeight={maxHeight} />
+          )}
+        >
+          <TaskSummary {...props} />
+          {trace.runs.length > 1 && <RunPicker runs={trace.runs} />}
+        </PlayerBody>
+        <PlaybackControls />
+        {hasUserActed && <StepAnnouncement lang={task.lang} />}
+      </Screen>
+    </PlaybackContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { TraceRun, TraceStep } from '@dry-run/engine';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
@@ -8,7 +8,7 @@ import { AutoScrollView } from '../../../components/AutoScrollView';
 import { useThemeColors } from '../../../components/ui';
 import { useScrollIntoView } from '../../../components/useScrollIntoView';
 import { getCodeWidth } from '../../task/codeMetrics';
-import type { Playback } from '../hooks/usePlayback';
+import { usePlayback } from '../hooks/usePlayback';
 import { buildTraceColumns } from '../traceTable';
 import {
   MAX_TABLE_FONT_SCALE,
@@ -28,8 +28,8 @@ function buildSizedColumns(run: TraceRun, fontScale: number): SizedColumn[] {
 }
 
 /** One row per step, as in an exam. Pressing a row seeks to its step. */
-export function TraceTable({ playback }: { playback: Playback }): ReactElement {
-  const { run, runIndex, step, stepIndex, seekTo } = playback;
+export function TraceTable(): ReactElement {
+  const { run, step, stepIndex, seekTo } = usePlayback(state => state);
   const colors = useThemeColors();
   const { fontScale, height: windowHeight } = useWindowDimensions();
   const columns = useMemo(() => buildSizedColumns(run, fontScale), [run, fontScale]);
@@ -42,10 +42,6 @@ export function TraceTable({ playback }: { playback: Playback }): ReactElement {
     'y',
     { start: stepIndex * ROW_HEIGHT, end: (stepIndex + 1) * ROW_HEIGHT, margin: ROW_HEIGHT },
     (offset, animated) => listRef.current?.scrollToOffset({ offset, animated })
-  );
-  const selectStep = useCallback(
-    (index: number) => seekTo({ runIndex, stepIndex: index }),
-    [runIndex, seekTo]
   );
 
   return (
@@ -71,7 +67,7 @@ export function TraceTable({ playback }: { playback: Playback }): ReactElement {
                 columns={columns}
                 stepIndex={index}
                 currentStep={index === stepIndex ? step : undefined}
-                onSelect={selectStep}
+                onSelect={seekTo}
               />
             )}
             windowSize={3}

@@ -38,11 +38,7 @@ function TableCell({ width, hasDivider, ...textProps }: TableCellProps): ReactEl
   );
 }
 
-export const TraceTableHeader = memo(function TraceTableHeader({
-  columns,
-}: {
-  columns: readonly SizedColumn[];
-}): ReactElement {
+export function TraceTableHeader({ columns }: { columns: readonly SizedColumn[] }): ReactElement {
   const colors = useThemeColors();
   return (
     <View aria-hidden style={[styles.header, { backgroundColor: colors.fill }]}>
@@ -60,7 +56,7 @@ export const TraceTableHeader = memo(function TraceTableHeader({
       ))}
     </View>
   );
-});
+}
 
 function getScalarValue(step: TraceStep | undefined, variableKey: string | null): string {
   const variable = step?.variables.find(candidate => getVariableKey(candidate) === variableKey);
@@ -72,7 +68,7 @@ interface TraceTableRowProps {
   stepIndex: number;
   /** Set only for the current row, which also shows the values that its step left unchanged. */
   currentStep?: TraceStep;
-  onSelect: (stepIndex: number) => void;
+  onSelect: (position: { stepIndex: number }) => void;
 }
 
 export const TraceTableRow = memo(function TraceTableRow({
@@ -90,7 +86,7 @@ export const TraceTableRow = memo(function TraceTableRow({
     <Pressable
       role="button"
       aria-label={`Row ${stepIndex + 1}: ${filledCells.join(', ')}${isCurrent ? ', current step' : ''}`}
-      onPress={() => onSelect(stepIndex)}
+      onPress={() => onSelect({ stepIndex })}
       style={({ pressed }) => [
         styles.row,
         { borderColor: colors.border },

@@ -1,9 +1,10 @@
-import type { Lang, TraceRun, TraceStep } from '@dry-run/engine';
+import type { Lang } from '@dry-run/engine';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
 import { Card, Row } from '../../../components/ui';
+import { usePlayback } from '../hooks/usePlayback';
 import { collectScalarSlots, getFunctionName } from '../scalarSlots';
 import { CellLegend } from './ArrayCell';
 import { ArrayView, listCells } from './ArrayView';
@@ -13,13 +14,9 @@ import { StepExpression } from './StepExpression';
 /** With less free width beside a matrix, the scalars move below it. */
 const MIN_SCALARS_WIDTH = 104;
 
-interface VariablesCardProps {
-  run: TraceRun;
-  step: TraceStep;
-  lang: Lang;
-}
-
-export function VariablesCard({ run, step, lang }: VariablesCardProps): ReactElement {
+function Variables(): ReactElement {
+  const run = usePlayback(state => state.run);
+  const step = usePlayback(state => state.step);
   const { fontScale } = useWindowDimensions();
   const slotsByFunction = useMemo(() => collectScalarSlots(run), [run]);
   const slots = [...(slotsByFunction.get(getFunctionName(step)) ?? [])];
@@ -27,8 +24,7 @@ export function VariablesCard({ run, step, lang }: VariablesCardProps): ReactEle
   const arrays = step.variables.filter(variable => variable.kind !== 'scalar');
   const writtenCell = arrays.flatMap(listCells).find(cell => cell.isWritten);
   return (
-    <Card style={styles.card}>
-      <StepExpression step={step} lang={lang} />
+    <>
       {arrays.length + slots.length > 0 && (
         <Row gap="sm" canWrap style={styles.variables}>
           {arrays.map(variable => (
@@ -49,6 +45,15 @@ export function VariablesCard({ run, step, lang }: VariablesCardProps): ReactEle
         </Row>
       )}
       {arrays.length > 0 && <CellLegend replacedValue={writtenCell?.previousValue ?? null} />}
+    </>
+  );
+}
+
+export function VariablesCard({ lang }: { lang: Lang }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <StepExpression lang={lang} />
+      <Variables />
     </Card>
   );
 }

@@ -1,8 +1,7 @@
 import { TOPIC_NAMES, type TopicId } from '@dry-run/engine';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Badge, SegmentedControl, TextButton } from '../../../components/ui';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
+import { Badge, SegmentedControl, TextButton, useIsShortWindow } from '../../../components/ui';
 import { ReviewHeader } from './ReviewHeader';
 
 export type PlayerView = 'variables' | 'table';
@@ -15,10 +14,7 @@ export interface ViewSwitchProps {
   onViewChange: (view: PlayerView) => void;
 }
 
-export const ViewSwitch = memo(function ViewSwitch({
-  view,
-  onViewChange,
-}: ViewSwitchProps): ReactElement {
+export function ViewSwitch({ view, onViewChange }: ViewSwitchProps): ReactElement {
   return (
     <SegmentedControl
       label="View"
@@ -28,10 +24,10 @@ export const ViewSwitch = memo(function ViewSwitch({
       trackColor="border"
     />
   );
-});
+}
 
 /** Shows the topic, or switches the view in a short window, which has no room for a ViewSwitch. */
-export const ViewSwitchHeader = memo(function ViewSwitchHeader({
+export function ViewSwitchHeader({
   topic,
   view,
   onViewChange,
@@ -47,4 +43,4 @@ export const ViewSwitchHeader = memo(function ViewSwitchHeader({
       )}
     </ReviewHeader>
   );
-});
+}

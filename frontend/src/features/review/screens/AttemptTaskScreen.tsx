@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EmptyState, QueryContent, Screen, ScreenBody } from '../../../components/ui';
+import { findAnsweredTask, type AttemptTaskKey } from '../../attempts/answerQueries';
 import { useHistoryQuery } from '../../attempts/hooks/useHistoryQuery';
 import { ReviewHeader } from '../components/ReviewHeader';
-import { findAnsweredTask, type AttemptTaskKey } from '../reviewQueries';
 import { TaskReviewScreen } from './TaskReviewScreen';
 
 export function AttemptTaskScreen(taskKey: AttemptTaskKey): ReactElement {

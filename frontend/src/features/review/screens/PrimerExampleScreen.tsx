@@ -1,5 +1,5 @@
 import { getPrimer, type Lang, type TopicId } from '@dry-run/engine';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { TracePlayer } from '../components/TracePlayer';
 
@@ -9,6 +9,6 @@ interface PrimerExampleScreenProps {
 }
 
 export function PrimerExampleScreen({ topic, lang }: PrimerExampleScreenProps): ReactElement {
-  const { example, trace } = useMemo(() => getPrimer(topic, lang), [topic, lang]);
+  const { example, trace } = getPrimer(topic, lang);
   return <TracePlayer key={example.id} task={example} trace={trace} />;
 }

@@ -7,7 +7,7 @@ import {
   type TopicId,
 } from '@dry-run/engine';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { TOPIC_ICONS } from '../../../../constants/topicIcons';
 import {
@@ -48,7 +48,7 @@ export function PrimerScreen({ topic }: { topic: TopicId }): ReactElement {
   const fontSize = usePreference('fontSize');
   const [selectedLang, setSelectedLang] = useState<Lang>();
   const lang = langs.find(candidate => candidate === selectedLang) ?? langs[0] ?? 'py';
-  const { points, example, solution } = useMemo(() => getPrimer(topic, lang), [topic, lang]);
+  const { points, example, solution } = getPrimer(topic, lang);
   const unavailableTopics = findUnavailableTopics({
     topics: [topic],
     langs: [lang],

@@ -1,5 +1,5 @@
 import { traceTask } from '@dry-run/engine';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Notice, Screen, ScreenBody } from '../../../components/ui';
 import { TaskStatement } from '../../task/components/TaskStatement';
@@ -9,7 +9,7 @@ import { TracePlayer } from '../components/TracePlayer';
 
 export function TaskReviewScreen(props: AnswerTilesProps): ReactElement {
   const { task } = props;
-  const trace = useMemo(() => traceTask(task), [task]);
+  const trace = traceTask(task);
   if (trace !== null) {
     // The variants of a test's task share its ID, and their traces differ in length.
     return <TracePlayer key={task.code + task.question} {...props} trace={trace} />;

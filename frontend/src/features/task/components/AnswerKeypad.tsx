@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
@@ -41,10 +41,7 @@ interface AnswerKeypadProps {
   onBackspace: () => void;
 }
 
-export const AnswerKeypad = memo(function AnswerKeypad({
-  onCharacter,
-  onBackspace,
-}: AnswerKeypadProps): ReactElement {
+export function AnswerKeypad({ onCharacter, onBackspace }: AnswerKeypadProps): ReactElement {
   // On a narrow screen the keypad extends into the footer's padding, to keep its keys 44 wide.
   const footerWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const marginHorizontal = Math.min(-KEY_INSET, (footerWidth - MIN_KEYPAD_WIDTH) / 2);
@@ -81,7 +78,7 @@ export const AnswerKeypad = memo(function AnswerKeypad({
       </Row>
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   key: {

@@ -1,5 +1,5 @@
-import type { Lang } from '@dry-run/engine';
-import { memo, type ReactElement } from 'react';
+import type { Lang, LineRange } from '@dry-run/engine';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '../../../../constants/colors';
@@ -8,6 +8,7 @@ import { FONTS } from '../../../../constants/typography';
 import { Text, useThemeColors } from '../../../components/ui';
 import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
 import { describeLine } from '../describeLine';
+import { includesLine } from '../includesLine';
 import { tokenizeLine, type Token, type TokenKind } from '../tokenizeLine';
 
 /** A token without a colour is plain text, which needs no element of its own. */
@@ -19,22 +20,24 @@ const TOKEN_COLORS: Partial<Record<TokenKind, ColorName>> = {
   identifier: 'syntaxIdentifier',
 };
 
+/** Lets the highlight move without a render of the scroll views around the lines. */
+export const HighlightedLinesContext = createContext<LineRange | undefined>(undefined);
+
+function useIsHighlighted(lineNumber: number): boolean {
+  const highlightedLines = use(HighlightedLinesContext);
+  return highlightedLines !== undefined && includesLine(highlightedLines, lineNumber);
+}
+
 interface CodeLineProps {
   line: string;
   lineNumber: number;
   lang: Lang;
   fontSize: number;
-  isHighlighted?: boolean;
 }
 
-export const CodeLine = memo(function CodeLine({
-  line,
-  lineNumber,
-  lang,
-  fontSize,
-  isHighlighted = false,
-}: CodeLineProps): ReactElement {
+export function CodeLine({ line, lineNumber, lang, fontSize }: CodeLineProps): ReactElement {
   const colors = useThemeColors();
+  const isHighlighted = useIsHighlighted(lineNumber);
   const { fontScale } = useWindowDimensions();
 
   function renderToken({ kind, text }: Token, index: number): ReactElement | string {
@@ -68,17 +71,14 @@ export const CodeLine = memo(function CodeLine({
       </Text>
     </View>
   );
-});
+}
 
 type LineNumberProps = Omit<CodeLineProps, 'line' | 'lang'>;
 
 /** The gutter cell of a CodeLine, with the same height. */
-export const LineNumber = memo(function LineNumber({
-  lineNumber,
-  fontSize,
-  isHighlighted = false,
-}: LineNumberProps): ReactElement {
+export function LineNumber({ lineNumber, fontSize }: LineNumberProps): ReactElement {
   const colors = useThemeColors();
+  const isHighlighted = useIsHighlighted(lineNumber);
   const { fontScale } = useWindowDimensions();
   const textStyle = {
     minWidth: getCodeWidth(2, fontSize * fontScale),
@@ -102,7 +102,7 @@ export const LineNumber = memo(function LineNumber({
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },

@@ -1,23 +1,21 @@
 import { LANGUAGE_NAMES, type Lang, type LineRange } from '@dry-run/engine';
-import { memo, type ReactElement } from 'react';
+import { use, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../../constants/layout';
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import { AutoScrollView } from '../../../components/AutoScrollView';
-import { OVERFLOW_CUE_WIDTH } from '../../../components/OverflowCue';
 import type { ContentRange } from '../../../components/scrollOffset';
 import { Column, Row, Text, useThemeColors, WindowDots } from '../../../components/ui';
-import { getCodeLineHeight, getCodeWidth } from '../codeMetrics';
-import { includesLine } from '../includesLine';
-import { CodeLine, LineNumber } from './CodeLine';
+import { getCodeLineHeight } from '../codeMetrics';
+import { CodeLine, HighlightedLinesContext, LineNumber } from './CodeLine';
 import { CopyCodeButton } from './CopyCodeButton';
 
 const TITLE_BAR_HEIGHT = MIN_TOUCH_SIZE;
 const VERTICAL_PADDING = 10;
 const CONTEXT_LINE_COUNT = 2;
 
-interface CodeListingProps {
+export interface CodeListingProps {
   code: string;
   lang: Lang;
   fontSize: number;
@@ -38,22 +36,7 @@ function getVerticalRange({ first, last }: LineRange, lineHeight: number): Conte
   };
 }
 
-function getHorizontalRange(
-  { first, last }: LineRange,
-  lines: readonly string[],
-  fontSize: number
-): ContentRange {
-  const rangeLines = lines.slice(first - 1, last);
-  const startColumn = Math.min(...rangeLines.map(line => line.search(/\S/)));
-  const endColumn = Math.max(...rangeLines.map(line => line.length));
-  return {
-    start: getCodeWidth(startColumn, fontSize),
-    end: getCodeWidth(endColumn, fontSize) + OVERFLOW_CUE_WIDTH,
-    margin: 0,
-  };
-}
-
-const TitleBar = memo(function TitleBar({
+function TitleBar({
   lang,
   runnableSource,
 }: Pick<CodeListingProps, 'lang' | 'runnableSource'>): ReactElement {
@@ -71,36 +54,36 @@ const TitleBar = memo(function TitleBar({
       )}
     </Row>
   );
-});
+}
 
-function NumberedLines({ code, lang, fontSize, highlightedLines }: CodeListingProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+function NumberedLines({
+  code,
+  lang,
+  fontSize,
+}: Pick<CodeListingProps, 'code' | 'lang' | 'fontSize'>): ReactElement {
   const lines = code.split('\n');
-  const rows = lines.map((line, index) => ({
-    line,
-    lineNumber: index + 1,
-    fontSize,
-    isHighlighted: highlightedLines !== undefined && includesLine(highlightedLines, index + 1),
-  }));
   return (
     <View style={styles.numberedLines}>
       <View aria-hidden style={styles.gutter}>
-        {rows.map(row => (
-          <LineNumber key={row.lineNumber} {...row} />
+        {lines.map((_line, index) => (
+          <LineNumber key={index} lineNumber={index + 1} fontSize={fontSize} />
         ))}
       </View>
       <AutoScrollView
         horizontal
-        visibleRange={
-          highlightedLines && getHorizontalRange(highlightedLines, lines, fontSize * fontScale)
-        }
         cueColor="listing"
         style={styles.code}
         contentContainerStyle={styles.scrollContent}
       >
         <View role="list" aria-label={`${LANGUAGE_NAMES[lang]} listing`} style={styles.lines}>
-          {rows.map(row => (
-            <CodeLine key={row.lineNumber} {...row} lang={lang} />
+          {lines.map((line, index) => (
+            <CodeLine
+              key={index}
+              line={line}
+              lineNumber={index + 1}
+              lang={lang}
+              fontSize={fontSize}
+            />
           ))}
         </View>
       </AutoScrollView>
@@ -108,35 +91,53 @@ function NumberedLines({ code, lang, fontSize, highlightedLines }: CodeListingPr
   );
 }
 
-/** An editor window whose lines scroll sideways beside their numbers, and never wrap. */
-export function CodeListing(props: CodeListingProps): ReactElement {
-  const { lang, fontSize, runnableSource, highlightedLines, maxHeight } = props;
-  const colors = useThemeColors();
+function HighlightScrollView({
+  fontSize,
+  children,
+}: PropsWithChildren<{ fontSize: number }>): ReactElement {
+  const highlightedLines = use(HighlightedLinesContext);
   const lineHeight = getCodeLineHeight(fontSize, useWindowDimensions().fontScale);
+  return (
+    <AutoScrollView
+      visibleRange={highlightedLines && getVerticalRange(highlightedLines, lineHeight)}
+      cueColor="listing"
+    >
+      {children}
+    </AutoScrollView>
+  );
+}
+
+/** An editor window whose lines scroll sideways beside their numbers, and never wrap. */
+export function CodeListing({
+  code,
+  lang,
+  fontSize,
+  runnableSource,
+  highlightedLines,
+  maxHeight,
+}: CodeListingProps): ReactElement {
+  const colors = useThemeColors();
   const content = (
     <>
       <TitleBar lang={lang} runnableSource={runnableSource} />
-      <NumberedLines {...props} />
+      <NumberedLines code={code} lang={lang} fontSize={fontSize} />
     </>
   );
   return (
-    <View
-      style={[
-        styles.window,
-        { maxHeight, borderColor: colors.border, backgroundColor: colors.listing },
-      ]}
-    >
-      {maxHeight === undefined ? (
-        content
-      ) : (
-        <AutoScrollView
-          visibleRange={highlightedLines && getVerticalRange(highlightedLines, lineHeight)}
-          cueColor="listing"
-        >
-          {content}
-        </AutoScrollView>
-      )}
-    </View>
+    <HighlightedLinesContext value={highlightedLines}>
+      <View
+        style={[
+          styles.window,
+          { maxHeight, borderColor: colors.border, backgroundColor: colors.listing },
+        ]}
+      >
+        {maxHeight === undefined ? (
+          content
+        ) : (
+          <HighlightScrollView fontSize={fontSize}>{content}</HighlightScrollView>
+        )}
+      </View>
+    </HighlightedLinesContext>
   );
 }
 

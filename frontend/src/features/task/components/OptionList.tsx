@@ -31,10 +31,10 @@ interface OptionProps {
   text: string;
   state: OptionState;
   isSelected: boolean;
-  onPress?: () => void;
+  onSelect?: (option: string) => void;
 }
 
-function Option({ letter, text, state, isSelected, onPress }: OptionProps): ReactElement {
+function Option({ letter, text, state, isSelected, onSelect }: OptionProps): ReactElement {
   const colors = useThemeColors();
   const translateX = useSharedValue(0);
   const { foreground, background, icon, verdict } = APPEARANCES[state];
@@ -47,14 +47,19 @@ function Option({ letter, text, state, isSelected, onPress }: OptionProps): Reac
     }
   }, [state, translateX]);
 
+  function selectOption(): void {
+    void selectionAsync();
+    onSelect?.(text);
+  }
+
   return (
     <Animated.View style={{ transform: [{ translateX }] }}>
       <Touchable
         role="radio"
         aria-checked={isSelected}
         aria-label={verdict ? `${letter}: ${text}, ${verdict}` : `${letter}: ${text}`}
-        disabled={!onPress}
-        onPress={onPress}
+        disabled={!onSelect}
+        onPress={selectOption}
         style={[
           styles.option,
           {
@@ -96,11 +101,6 @@ export function OptionList({ options, given, expected, onSelect }: OptionListPro
     return expected === undefined ? 'selected' : 'incorrect';
   }
 
-  function selectOption(option: string): void {
-    void selectionAsync();
-    onSelect?.(option);
-  }
-
   return (
     <Column role="radiogroup" aria-label="Options" gap="sm">
       {options.map((option, index) => (
@@ -110,7 +110,7 @@ export function OptionList({ options, given, expected, onSelect }: OptionListPro
           text={option}
           state={getOptionState(option)}
           isSelected={option === given}
-          onPress={onSelect && (() => selectOption(option))}
+          onSelect={onSelect}
         />
       ))}
     </Column>

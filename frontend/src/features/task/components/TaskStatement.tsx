@@ -1,6 +1,6 @@
 import type { StudentTask } from '@dry-run/domain';
 import { parseQuestion, TOPIC_NAMES } from '@dry-run/engine';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge, Column, Row, Text } from '../../../components/ui';
 import { usePreference } from '../../preferences/preferencesStore';
@@ -12,10 +12,8 @@ interface TaskStatementProps {
   task: StudentTask & { runnableSource?: string };
 }
 
-/** The question and its listing. Memoised, so that a key press does not render it again. */
-export const TaskStatement = memo(function TaskStatement({
-  task,
-}: TaskStatementProps): ReactElement {
+/** The question and its listing. */
+export function TaskStatement({ task }: TaskStatementProps): ReactElement {
   const fontSize = usePreference('fontSize');
   const { prompt, answerHint, inputTable } = parseQuestion(task.question);
   return (
@@ -45,4 +43,4 @@ export const TaskStatement = memo(function TaskStatement({
       />
     </Column>
   );
-});
+}
