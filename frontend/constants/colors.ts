@@ -82,6 +82,7 @@ export interface ColorPair {
 
 export const TONES = {
   neutral: { foreground: 'secondaryText', background: 'fill' },
+  surface: { foreground: 'secondaryText', background: 'surface' },
   accent: { foreground: 'accent', background: 'accentTint' },
   correct: { foreground: 'correct', background: 'correctTint' },
   warning: { foreground: 'warning', background: 'warningTint' },

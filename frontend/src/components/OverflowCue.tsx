@@ -1,11 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
+import { RADIUS } from '../../constants/layout';
 import { Icon, useThemeColors } from './ui';
-
-export const OVERFLOW_CUE_WIDTH = 32;
 
 const GRADIENT_START = { x: 0, y: 0 };
 const ZERO_ALPHA = '00';
@@ -18,22 +17,29 @@ interface OverflowCueProps {
 
 /** Fades the right or bottom edge of its parent, with a chevron that points to more content. */
 export function OverflowCue({ axis, color }: OverflowCueProps): ReactElement {
-  const background = useThemeColors()[color];
+  const colors = useThemeColors();
   return (
     <LinearGradient
-      colors={[background + ZERO_ALPHA, background]}
-      locations={[0, 0.6]}
+      colors={[colors[color] + ZERO_ALPHA, colors[color]]}
+      locations={[0, 0.8]}
       start={GRADIENT_START}
       end={{ ...GRADIENT_START, [axis]: 1 }}
       style={[styles.cue, styles[axis]]}
     >
-      <Icon name={axis === 'x' ? 'chevron-right' : 'chevron-down'} size={16} color="accent" />
+      <View style={styles.chevronArea}>
+        <View style={[styles.chevron, { backgroundColor: colors.accentTint }]}>
+          <Icon name={axis === 'x' ? 'chevron-right' : 'chevron-down'} size={16} color="accent" />
+        </View>
+      </View>
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  cue: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },
-  x: { top: 0, width: OVERFLOW_CUE_WIDTH, alignItems: 'flex-end', justifyContent: 'center' },
-  y: { left: 0, height: 20, alignItems: 'center', justifyContent: 'flex-end' },
+  cue: { position: 'absolute', right: 0, bottom: 0, padding: 2, pointerEvents: 'none' },
+  x: { top: 0, width: 32, alignItems: 'flex-end' },
+  y: { left: 0, height: 24, alignItems: 'center' },
+  // The middle of a long listing can be off screen.
+  chevronArea: { flex: 1, maxHeight: 140, justifyContent: 'center' },
+  chevron: { padding: 2, borderRadius: RADIUS.pill },
 });

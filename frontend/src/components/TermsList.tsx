@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/layout';
 import { IconTile, ListGroup, ListRow, Text } from './ui';
 
 const TERMS = [
@@ -35,8 +37,13 @@ export function TermsList(): ReactElement {
               {detail}
             </Text>
           }
+          style={styles.row}
         />
       ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingVertical: SPACING.md },
+});

@@ -19,7 +19,7 @@ export function BottomSheet({ title, onDismiss, children }: BottomSheetProps): R
     <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
       <BottomPanel>
         <Row style={styles.header}>
-          <Column isFlexible>
+          <Column isFlexible style={styles.title}>
             <Text role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end' },
   scrollView: { flexGrow: 0 },
   header: { ...CONTENT_COLUMN, padding: SPACING.sm, paddingLeft: SPACING.lg },
+  title: { paddingVertical: SPACING.sm },
 });

@@ -7,6 +7,7 @@ import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useThemeColors } from './useThemeColors';
 
 interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
@@ -32,9 +33,10 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
+  const colors = useThemeColors();
   return (
     <Overlay label={title} onDismiss={onCancel} style={styles.overlay}>
-      <Card style={styles.dialog}>
+      <Card style={[styles.dialog, { borderColor: colors.border }]}>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.scrollView}
@@ -73,8 +75,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: SPACING.xl,
     padding: SPACING.xl,
+    borderWidth: 1,
     borderRadius: RADIUS.panel,
   },
   scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.sm },
+  content: { gap: SPACING.md },
 });

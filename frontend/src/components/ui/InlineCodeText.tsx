@@ -3,12 +3,16 @@ import { Text as NativeText } from 'react-native';
 
 import { FONTS } from '../../../constants/typography';
 import { Text, type TextProps } from './Text';
+import { useThemeColors } from './useThemeColors';
 
 /** Longer code may not fit on one line of a small phone. */
 const MAX_UNBROKEN_LENGTH = 14;
 
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
+
 function preventLineBreaks(code: string): string {
-  return code.length <= MAX_UNBROKEN_LENGTH ? code.replaceAll(' ', '\u00a0') : code;
+  return code.replaceAll(' ', NO_BREAK_SPACE).replaceAll('][', `]${WORD_JOINER}[`);
 }
 
 interface InlineCodeTextProps extends TextProps {
@@ -17,13 +21,19 @@ interface InlineCodeTextProps extends TextProps {
 
 /** Renders the parts of `children` between backticks in the code font. */
 export function InlineCodeText({ children, ...textProps }: InlineCodeTextProps): ReactElement {
-  return (
-    <Text {...textProps}>
-      {children.split('`').map((segment, index) => (
-        <NativeText key={index} style={index % 2 === 1 && { fontFamily: FONTS.code }}>
-          {index % 2 === 1 ? preventLineBreaks(segment) : segment}
-        </NativeText>
-      ))}
-    </Text>
-  );
+  const colors = useThemeColors();
+
+  function renderSegment(segment: string, index: number): ReactElement | string {
+    const isCode = index % 2 === 1;
+    if (!isCode) {
+      return segment;
+    }
+    return (
+      <NativeText key={index} style={{ fontFamily: FONTS.code, color: colors.syntaxIdentifier }}>
+        {segment.length <= MAX_UNBROKEN_LENGTH ? preventLineBreaks(segment) : segment}
+      </NativeText>
+    );
+  }
+
+  return <Text {...textProps}>{children.split('`').map(renderSegment)}</Text>;
 }

@@ -44,7 +44,7 @@ export function ListRow({
             <Text variant="heading" color={titleColor} style={styles.title}>
               {title}
             </Text>
-            {badge}
+            {badge && <View style={styles.badge}>{badge}</View>}
           </Row>
           {value}
         </Row>
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titleLine: { columnGap: SPACING.sm },
+  badge: { maxWidth: '100%', marginVertical: 2 },
   title: { maxWidth: '100%', fontSize: 15 },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TONES, type Tone } from '../../../constants/colors';
 import { SPACING } from '../../../constants/layout';
+import { TEXT_VARIANTS } from '../../../constants/typography';
 import { Card } from './Card';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabeledAction;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A tinted message that screen readers announce when it appears. */
@@ -25,17 +27,25 @@ export function Notice({
   tone = 'warning',
   icon = 'alert-circle',
   action,
+  maxFontSizeMultiplier,
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier ?? Infinity);
   useAnnouncement(`${title}. ${message ?? ''}`);
   return (
     <Card role="alert" color={background} style={styles.notice}>
-      <Icon name={icon} size={22} color={foreground} />
+      <View style={[styles.icon, { height: TEXT_VARIANTS.heading.lineHeight * fontScale }]}>
+        <Icon name={icon} size={22} color={foreground} />
+      </View>
       <Column isFlexible>
-        <Text variant="heading" color={foreground}>
+        <Text variant="heading" color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {title}
         </Text>
-        {message !== undefined && <Text variant="small">{message}</Text>}
+        {message !== undefined && (
+          <Text variant="small" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {message}
+          </Text>
+        )}
         {action && (
           <View style={styles.action}>
             <TextButton {...action} color={foreground} />
@@ -48,5 +58,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', paddingVertical: SPACING.md },
+  icon: { justifyContent: 'center' },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
 });

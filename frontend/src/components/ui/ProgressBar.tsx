@@ -21,9 +21,10 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const colors = useThemeColors();
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
+  const fillStyle = { height, minWidth: percent > 0 ? height : 0, backgroundColor: colors[color] };
   return (
     <View style={[styles.bar, { backgroundColor: colors.fill }]}>
-      <Animated.View style={[styles.bar, { height, backgroundColor: colors[color] }, widthStyle]} />
+      <Animated.View style={[styles.bar, fillStyle, widthStyle]} />
     </View>
   );
 }

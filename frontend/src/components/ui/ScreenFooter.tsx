@@ -29,7 +29,9 @@ export function BottomPanel({
     paddingBottom: isAboveTabBar ? 0 : Math.max(insets.bottom, SPACING.sm),
     backgroundColor: colors[color],
   };
-  const edgeStyle = [styles.roundedTop, { boxShadow: `0 -2px 10px ${colors.shadow}` }];
+  // The line keeps the edge visible in the dark theme, where the shadow is not.
+  const boxShadow = `0 -1px 0 ${colors.border}, 0 -2px 10px ${colors.shadow}`;
+  const edgeStyle = [styles.roundedTop, { boxShadow }];
   return <View style={[styles.panel, themedStyle, !isBelowFooter && edgeStyle]}>{children}</View>;
 }
 

@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
-      <Column isFlexible>
+      <Column isFlexible style={styles.title}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -27,4 +27,5 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 const styles = StyleSheet.create({
   // The negative margins let the action's touch target overlap the gaps around the header.
   header: { minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  title: { paddingVertical: SPACING.sm },
 });

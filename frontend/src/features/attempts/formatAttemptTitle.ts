@@ -1,5 +1,6 @@
-import { TOPIC_IDS, TOPIC_NAMES } from '@dry-run/engine';
+import { TOPIC_IDS } from '@dry-run/engine';
 
+import { formatTopics } from '../../formatting/formatTopics';
 import type { Attempt } from './attempt';
 
 const MAX_NAMED_TOPIC_COUNT = 2;
@@ -8,15 +9,6 @@ export function formatAttemptTitle({ title, topics }: Attempt): string {
   if (title !== null) {
     return title;
   }
-  if (topics.length === TOPIC_IDS.length) {
-    return 'All topics';
-  }
-  const topicNames = TOPIC_IDS.filter(topic => topics.includes(topic)).map(
-    topic => TOPIC_NAMES[topic]
-  );
-  if (topicNames.length <= MAX_NAMED_TOPIC_COUNT) {
-    return topicNames.join(', ');
-  }
-  const [firstName = '', ...otherNames] = topicNames;
-  return `${firstName} and ${otherNames.length} more`;
+  const isListLong = topics.length > MAX_NAMED_TOPIC_COUNT && topics.length < TOPIC_IDS.length;
+  return isListLong ? `${topics.length} topics` : formatTopics(topics);
 }

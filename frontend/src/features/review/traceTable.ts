@@ -53,6 +53,10 @@ function formatActiveCall({ callStack, variables }: TraceStep): string {
   return `${frame.functionName}(${values.join(', ')})`;
 }
 
+function formatTestOutcome({ kind, isConditionTrue }: TraceStep): string {
+  return kind === 'loop-end' ? 'done' : String(isConditionTrue ?? '');
+}
+
 /** Returns the columns of the trace table of `run`, without those that stay empty. */
 export function buildTraceColumns({ steps }: TraceRun): TraceColumn[] {
   function createColumn(title: string, formatCell: (step: TraceStep) => string): TraceColumn {
@@ -63,7 +67,7 @@ export function buildTraceColumns({ steps }: TraceRun): TraceColumn[] {
     createColumn('Line', step => String(step.lines.first)),
     createColumn('Call', formatActiveCall),
     ...listVariableColumns(steps),
-    createColumn('Test', step => String(step.isConditionTrue ?? '')),
+    createColumn('Test', formatTestOutcome),
     createColumn('Returns', step => step.callStack.at(-1)?.returnValue ?? ''),
     createColumn('Output', step => (step.kind === 'output' ? (step.result ?? '') : '')),
   ];

@@ -51,6 +51,16 @@ export function PracticeOptionsFooter({
           unavailableTopics={unavailableTopics}
         />
       )}
+      {hasNoTopics && (
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+          isCentered
+        >
+          Pick at least one topic to start
+        </Text>
+      )}
       <Row gap="sm">
         <FieldLabel>Difficulty</FieldLabel>
         <Column isFlexible>
@@ -80,16 +90,6 @@ export function PracticeOptionsFooter({
           style={styles.start}
         />
       </Row>
-      {hasNoTopics && (
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-          style={styles.hint}
-        >
-          Pick at least one topic to start
-        </Text>
-      )}
     </ScreenFooter>
   );
 }
@@ -97,5 +97,4 @@ export function PracticeOptionsFooter({
 const styles = StyleSheet.create({
   label: { minWidth: 66 },
   start: { flex: 1, paddingHorizontal: 0 },
-  hint: { marginTop: -6, textAlign: 'right' },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
+import { TEXT_VARIANTS } from '../../../../constants/typography';
 import { AutoScrollView } from '../../../components/AutoScrollView';
 import { Row, Text, useIsShortWindow } from '../../../components/ui';
 import { getCodeWidth } from '../../task/codeMetrics';
@@ -46,9 +47,10 @@ function NameLabel({ name, width }: { name: string; width: number }): ReactEleme
 }
 
 function ArrayCells({ name, cells, cellSize, nameWidth }: TraceArray & CellLayout): ReactElement {
+  const indexLabelHeight = TEXT_VARIANTS.badge.lineHeight * useWindowDimensions().fontScale;
   return (
     <Row style={styles.array}>
-      <View style={styles.arrayName}>
+      <View style={[styles.arrayName, { height: cellSize.minHeight, marginTop: indexLabelHeight }]}>
         <NameLabel name={name} width={nameWidth} />
       </View>
       <Row canWrap style={styles.wrappingCells}>
@@ -131,7 +133,7 @@ const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
   contentWidth: { maxWidth: '100%' },
   array: { alignItems: 'flex-start', gap: SPACING.xs },
-  arrayName: { paddingTop: SPACING.xl },
+  arrayName: { justifyContent: 'center' },
   wrappingCells: { flex: 1, gap: CELL_GAP },
   cells: { gap: CELL_GAP },
 });

@@ -23,7 +23,7 @@ function buildSizedColumns(run: TraceRun, fontScale: number): SizedColumn[] {
   return buildTraceColumns(run).map(column => {
     const { title, cells } = column;
     const maxLength = cells.reduce((length, cell) => Math.max(length, cell.length), title.length);
-    return { ...column, width: getCodeWidth(maxLength, fontSize) + SPACING.md };
+    return { ...column, width: getCodeWidth(maxLength + 1, fontSize) + SPACING.sm };
   });
 }
 

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     borderWidth: KEY_INSET,
     borderRadius: RADIUS.key + KEY_INSET,
   },
-  spaceLabel: { fontSize: 11 },
+  spaceLabel: { fontSize: 10.5, letterSpacing: -0.2 },
 });

@@ -5,6 +5,7 @@ import Animated, { useSharedValue, withSequence, withTiming } from 'react-native
 
 import { TONES, type ColorPair } from '../../../../constants/colors';
 import { RADIUS, SPACING } from '../../../../constants/layout';
+import { RadioIndicator } from '../../../components/RadioRow';
 import {
   Column,
   Icon,
@@ -19,7 +20,7 @@ type OptionState = 'unselected' | 'selected' | 'correct' | 'incorrect';
 
 const APPEARANCES: Record<OptionState, ColorPair & { icon?: IconName; verdict?: string }> = {
   unselected: { foreground: 'text', background: 'surface' },
-  selected: { ...TONES.accent, icon: 'disc' },
+  selected: TONES.accent,
   correct: { ...TONES.correct, icon: 'check-circle', verdict: 'correct answer' },
   incorrect: { ...TONES.warning, icon: 'x-circle', verdict: 'incorrect' },
 };
@@ -63,7 +64,7 @@ function Option({ letter, text, state, isSelected, onSelect }: OptionProps): Rea
         style={[
           styles.option,
           {
-            borderColor: colors[icon ? foreground : background],
+            borderColor: colors[state === 'unselected' ? background : foreground],
             backgroundColor: colors[background],
           },
         ]}
@@ -74,6 +75,7 @@ function Option({ letter, text, state, isSelected, onSelect }: OptionProps): Rea
         <Text font="code" color={foreground} style={styles.text}>
           {text}
         </Text>
+        {state === 'selected' && <RadioIndicator isSelected />}
         {icon && <Icon name={icon} color={foreground} />}
       </Touchable>
     </Animated.View>

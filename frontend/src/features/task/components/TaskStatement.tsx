@@ -2,7 +2,7 @@ import type { StudentTask } from '@dry-run/domain';
 import { parseQuestion, TOPIC_NAMES } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
-import { Badge, Column, Row, Text } from '../../../components/ui';
+import { Badge, Column, Row, Text, useIsShortWindow } from '../../../components/ui';
 import { usePreference } from '../../preferences/preferencesStore';
 import { CodeListing } from './CodeListing';
 import { InputTableCard } from './InputTableCard';
@@ -15,16 +15,19 @@ interface TaskStatementProps {
 /** The question and its listing. */
 export function TaskStatement({ task }: TaskStatementProps): ReactElement {
   const fontSize = usePreference('fontSize');
+  const isShortWindow = useIsShortWindow();
   const { prompt, answerHint, inputTable } = parseQuestion(task.question);
   return (
-    <Column gap="md">
+    <Column gap={isShortWindow ? 'sm' : 'md'}>
       <Column gap="sm">
-        <Row gap="sm" canWrap>
-          <Badge label={TOPIC_NAMES[task.topic]} />
-          <Badge label={`Difficulty ${task.difficulty}`} tone="neutral" />
-        </Row>
+        {!isShortWindow && (
+          <Row gap="sm" canWrap>
+            <Badge label={TOPIC_NAMES[task.topic]} />
+            <Badge label={`Difficulty ${task.difficulty}`} tone="surface" />
+          </Row>
+        )}
         <Column>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isShortWindow ? 'heading' : 'title'}>
             {prompt}
           </Text>
           {answerHint !== null && (

@@ -1,6 +1,7 @@
 import type { TopicId } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
+import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import { Notice } from '../../../components/ui';
 import { formatTopics } from '../../../formatting/formatTopics';
 import { describeErrorCode } from '../../session/describeError';
@@ -19,7 +20,12 @@ export function UnavailableTopicsNotice({
     return null;
   }
   if (unavailableTopics.length === selectedTopics.length) {
-    return <Notice {...describeErrorCode('NO_MATCHING_TEMPLATE')} />;
+    return (
+      <Notice
+        {...describeErrorCode('NO_MATCHING_TEMPLATE')}
+        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+      />
+    );
   }
   return (
     <Notice
@@ -27,6 +33,7 @@ export function UnavailableTopicsNotice({
       icon="info"
       title={`No Pascal tasks yet for ${formatTopics(unavailableTopics)}`}
       message="The tasks will come from your other topics."
+      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
     />
   );
 }
