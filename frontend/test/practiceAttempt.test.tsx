@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { checkAnswer, openPractice, TYPED_TASK } from './steps/practice';
-import { findPressableButton, pressButton } from './steps/pressButton';
+import { acceptsTouches, findPressableButton, pressButton } from './steps/pressButton';
 import { setAppState } from './support/deviceEvents';
 
 afterEach(() => jest.restoreAllMocks());
@@ -41,6 +41,15 @@ it('advances by one task for a double tap on Next', async () => {
   await doubleTapButton('Next');
 
   expect(screen.getByRole('progressbar', { name: 'Task 2 of 3' })).toBeVisible();
+});
+
+it('ignores a touch on Skip straight after Next', async () => {
+  await openPractice();
+  await checkAnswer('-4');
+
+  fireEvent.press(await findPressableButton('Next'));
+
+  expect(acceptsTouches(screen.getByRole('button', { name: 'Skip' }))).toBe(false);
 });
 
 it('continues at the first unanswered task after the app is killed', async () => {

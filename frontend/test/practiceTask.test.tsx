@@ -95,3 +95,12 @@ it('copies the program with the attribution notice as a comment', async () => {
     )
   );
 });
+
+it('hides the next task until Next is pressed', async () => {
+  await openPractice();
+
+  await checkAnswer('-4');
+
+  await screen.findByText('Correct');
+  expect(screen.getAllByLabelText('Python listing')).toHaveLength(1);
+});

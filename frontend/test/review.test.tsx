@@ -42,7 +42,7 @@ describe('a stored answer', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: 'Go to line 2' }));
 
-    expect(screen.getByText(/^Line 2 range\(.+\) has no more values$/)).toBeVisible();
+    expect(screen.getByText(/^Line 2: range\(.+\) has no more values$/)).toBeVisible();
   });
 
   it('shows no diagnosis for an answer that matches no misconception', async () => {
@@ -64,7 +64,7 @@ describe('a stored answer', () => {
 
     await userEvent.press(screen.getByRole('button', { name: 'Step' }));
 
-    expect(screen.getByText(/^Line \d+ .+ has finished$/)).toBeVisible();
+    expect(screen.getByText(/^Line \d+: .+ has finished$/)).toBeVisible();
     expect(screen.getByLabelText(`Array a: ${task.expected.replaceAll(' ', ', ')}`)).toBeVisible();
   });
 
@@ -87,7 +87,7 @@ describe('a question with inputs', () => {
 
     await userEvent.press(screen.getByRole('radio', { name: runs[2].label }));
 
-    expect(screen.getByText(`Line 1 reads ${runs[2].steps[0].expression}`)).toBeVisible();
+    expect(screen.getByText(`Line 1: reads ${runs[2].steps[0].expression}`)).toBeVisible();
   });
 
   it('continues with the next run after the last step', async () => {

@@ -52,13 +52,14 @@ describe('stepping', () => {
     );
   });
 
-  it('does not tokenize the listing again', async () => {
+  it('renders only the two lines whose highlight changes', async () => {
     await openExample('for-loop');
     const tokenizeSpy = jest.spyOn(tokenizer, 'tokenizeLine');
 
     pressButton('Step');
 
-    expect(tokenizeSpy).not.toHaveBeenCalled();
+    expect(tokenizeSpy).toHaveBeenCalledWith('s = 0', 'py');
+    expect(tokenizeSpy).not.toHaveBeenCalledWith('print(s)', 'py');
   });
 });
 
@@ -118,10 +119,10 @@ describe('playing', () => {
 
 describe('the program state', () => {
   it.each([
-    ['for-loop', 5, 'Line 3 s = 2 + 2 * 2 = 6'],
-    ['conditions', 2, 'Line 2 7 > 9 is false'],
-    ['math', 4, 'Line 4 print(4 + 7 * 2) prints 18'],
-    ['recursion', 3, 'Line 4 calls f(3 - 1)'],
+    ['for-loop', 5, 'Line 3: s = 2 + 2 * 2 = 6'],
+    ['conditions', 2, 'Line 2: 7 > 9 is false'],
+    ['math', 4, 'Line 4: print(4 + 7 * 2) prints 18'],
+    ['recursion', 3, 'Line 4: calls f(3 - 1)'],
   ])('fills in the values of %s at step %i', async (topic, stepNumber, expectedText) => {
     await openExample(topic, stepNumber);
 

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-function acceptsTouches(element) {
+export function acceptsTouches(element) {
   return (
     element === null ||
     (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' &&

@@ -2,7 +2,7 @@ import type { StudentTask } from '@dry-run/domain';
 import { parseQuestion, TOPIC_NAMES } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
-import { Badge, Column, Row, Text, useIsShortWindow } from '../../../components/ui';
+import { Badge, Column, Row, Text } from '../../../components/ui';
 import { usePreference } from '../../preferences/preferencesStore';
 import { CodeListing } from './CodeListing';
 import { InputTableCard } from './InputTableCard';
@@ -10,24 +10,25 @@ import { InputTableCard } from './InputTableCard';
 interface TaskStatementProps {
   /** A task without `runnableSource`, as in a running test, has no Copy button. */
   task: StudentTask & { runnableSource?: string };
+  /** Omits the badges and shrinks the question, to leave more room for the listing. */
+  isCompact?: boolean;
 }
 
 /** The question and its listing. */
-export function TaskStatement({ task }: TaskStatementProps): ReactElement {
+export function TaskStatement({ task, isCompact = false }: TaskStatementProps): ReactElement {
   const fontSize = usePreference('fontSize');
-  const isShortWindow = useIsShortWindow();
   const { prompt, answerHint, inputTable } = parseQuestion(task.question);
   return (
-    <Column gap={isShortWindow ? 'sm' : 'md'}>
+    <Column gap={isCompact ? 'sm' : 'md'}>
       <Column gap="sm">
-        {!isShortWindow && (
+        {!isCompact && (
           <Row gap="sm" canWrap>
             <Badge label={TOPIC_NAMES[task.topic]} />
             <Badge label={`Difficulty ${task.difficulty}`} tone="surface" />
           </Row>
         )}
         <Column>
-          <Text role="heading" variant={isShortWindow ? 'heading' : 'title'}>
+          <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {prompt}
           </Text>
           {answerHint !== null && (
