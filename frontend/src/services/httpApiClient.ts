@@ -14,7 +14,7 @@ import {
   variantListSchema,
   type ApiClient,
 } from '@dry-run/domain';
-import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -38,12 +38,17 @@ function createResponseError(response: AxiosResponse<unknown>): ApiError {
   return new ApiError(code, message, details);
 }
 
-async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+async function sendRequest(
+  config: AxiosRequestConfig,
+  timeoutMs: number
+): Promise<AxiosResponse<unknown>> {
+  // Android reports the expiry of axios's own `timeout` option as a network error.
+  const signal = AbortSignal.timeout(timeoutMs);
   try {
-    return await axios.request({ ...config, validateStatus: null });
+    return await axios.request({ ...config, signal, validateStatus: null });
   } catch (error) {
-    if (error instanceof AxiosError && error.code === AxiosError.ECONNABORTED) {
-      throw new ApiError('TIMEOUT', `No response within ${config.timeout} ms`);
+    if (signal.aborted) {
+      throw new ApiError('TIMEOUT', `No response within ${timeoutMs} ms`);
     }
     throw new ApiError('NO_CONNECTION', `The request failed: ${String(error)}`);
   }
@@ -56,7 +61,7 @@ function createTestUrl(...segments: string[]): string {
 export function createHttpApiClient(baseUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): ApiClient {
   function fetchResponse({ token, ...request }: ApiRequest): Promise<AxiosResponse<unknown>> {
     const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
-    return sendRequest({ ...request, headers, baseURL: baseUrl, timeout: timeoutMs });
+    return sendRequest({ ...request, headers, baseURL: baseUrl }, timeoutMs);
   }
 
   async function fetchBody<Body>(schema: z.ZodType<Body>, request: ApiRequest): Promise<Body> {
