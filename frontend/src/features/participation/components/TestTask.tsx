@@ -7,20 +7,35 @@ import {
   IconButton,
   navigateBack,
   Row,
-  ScreenBody,
   ScreenFooter,
   useThemeColors,
 } from '../../../components/ui';
 import { AnswerEntry } from '../../task/components/AnswerEntry';
 import { OptionList } from '../../task/components/OptionList';
 import { TaskHeader } from '../../task/components/TaskHeader';
-import { TaskStatement } from '../../task/components/TaskStatement';
+import { TaskPager } from '../../task/components/TaskPager';
 import { countAnsweredTasks } from '../givenAnswers';
-import { updateParticipation } from '../participationStore';
+import { updateParticipation, useParticipation } from '../participationStore';
 import { changeAnswer } from '../participationTransitions';
-import type { ParticipationProps } from '../storedParticipation';
+import type { ParticipationKey, ParticipationProps } from '../storedParticipation';
 import { SaveStatus } from './SaveStatus';
 import { TimerBadge } from './TimerBadge';
+
+interface TestTaskKey extends ParticipationKey {
+  taskId: string;
+}
+
+function saveAnswer({ taskId, ...participationKey }: TestTaskKey, given: string): void {
+  void updateParticipation(participationKey, current => changeAnswer(current, { taskId, given }));
+}
+
+function TaskOptions(props: TestTaskKey & { options: readonly string[] }): ReactElement {
+  const { testId, taskId, options } = props;
+  const given = useParticipation(testId)?.answers[taskId] ?? '';
+  return (
+    <OptionList options={options} given={given} onSelect={option => saveAnswer(props, option)} />
+  );
+}
 
 interface TestTaskProps extends ParticipationProps {
   onShowTask: (taskIndex: number) => void;
@@ -39,16 +54,9 @@ export function TestTask({
     throw new RangeError(`taskIndex ${taskIndex} is out of bounds for ${tasks.length} tasks`);
   }
   const taskId = task.id;
-  const given = answers[taskId] ?? '';
   const isLastTask = taskIndex === tasks.length - 1;
   const showNext = isLastTask ? onShowOverview : (): void => onShowTask(taskIndex + 1);
   const iconButtonStyle = [styles.iconButton, { backgroundColor: colors.fill }];
-
-  function saveAnswer(text: string): void {
-    void updateParticipation({ ownerId, testId }, current =>
-      changeAnswer(current, { taskId, given: text })
-    );
-  }
 
   return (
     <>
@@ -60,13 +68,21 @@ export function TestTask({
         onClose={navigateBack}
         trailing={<TimerBadge timer={timer} />}
       />
-      <ScreenBody key={taskId}>
-        <TaskStatement task={task} />
-        {task.options && <OptionList options={task.options} given={given} onSelect={saveAnswer} />}
-      </ScreenBody>
+      <TaskPager
+        tasks={tasks}
+        taskIndex={taskIndex}
+        renderOptions={({ id, options }) =>
+          options && <TaskOptions ownerId={ownerId} testId={testId} taskId={id} options={options} />
+        }
+      />
       <ScreenFooter>
         <SaveStatus ownerId={ownerId} testId={testId} />
-        <AnswerEntry task={task} value={given} onChange={saveAnswer} onSubmit={showNext} />
+        <AnswerEntry
+          task={task}
+          value={answers[taskId] ?? ''}
+          onChange={given => saveAnswer({ ownerId, testId, taskId }, given)}
+          onSubmit={showNext}
+        />
         <Row gap="sm">
           <IconButton
             icon="arrow-left"
