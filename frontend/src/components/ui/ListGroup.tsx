@@ -1,9 +1,18 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  Children,
+  isValidElement,
+  useDeferredValue,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../../constants/layout';
 import { Divider } from './Divider';
 import { useThemeColors } from './useThemeColors';
+
+/** About a screenful. Further rows render after the first paint. */
+const INITIAL_ROW_COUNT = 10;
 
 interface ListCellProps extends PropsWithChildren {
   isFirst: boolean;
@@ -31,9 +40,10 @@ export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactEle
 /** A card of rows with dividers between them. */
 export function ListGroup({ children }: PropsWithChildren): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
+  const maxRowCount = useDeferredValue(Math.max(rows.length, INITIAL_ROW_COUNT), INITIAL_ROW_COUNT);
   return (
     <View>
-      {rows.map((row, index) => (
+      {rows.slice(0, maxRowCount).map((row, index) => (
         <ListCell key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}
         </ListCell>

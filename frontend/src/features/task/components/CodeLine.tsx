@@ -39,6 +39,7 @@ export function CodeLine({ line, lineNumber, lang, fontSize }: CodeLineProps): R
   const colors = useThemeColors();
   const isHighlighted = useIsHighlighted(lineNumber);
   const { fontScale } = useWindowDimensions();
+  const description = describeLine(line, lineNumber, lang);
 
   function renderToken({ kind, text }: Token, index: number): ReactElement | string {
     const color = TOKEN_COLORS[kind];
@@ -59,7 +60,7 @@ export function CodeLine({ line, lineNumber, lang, fontSize }: CodeLineProps): R
     <View
       accessible
       role="listitem"
-      aria-label={describeLine(line, lineNumber, lang) + (isHighlighted ? ', current line' : '')}
+      aria-label={isHighlighted ? `${description}, current line` : description}
       style={[
         styles.line,
         { height: getCodeLineHeight(fontSize, fontScale) },
