@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
@@ -11,11 +12,13 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ blockHeights }: SkeletonProps): ReactElement {
+  const isFocused = useIsFocused();
   const opacity = useSharedValue(1);
 
+  // A screen in the background does not load, so its skeleton would animate indefinitely.
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
-  }, [opacity]);
+    opacity.set(isFocused ? withRepeat(withTiming(0.5, { duration: 800 }), -1, true) : 1);
+  }, [isFocused, opacity]);
 
   return (
     <Animated.View

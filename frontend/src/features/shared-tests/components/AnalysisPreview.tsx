@@ -1,6 +1,6 @@
 import { summarizeResults, type TaskSummary, type TestResults } from '@dry-run/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../../constants/layout';
@@ -28,9 +28,7 @@ interface AnalysisPreviewProps {
 }
 
 /** The chart by task, with a link to the analysis. Memoised, since it reads every answer. */
-export const AnalysisPreview = memo(function AnalysisPreview({
-  results,
-}: AnalysisPreviewProps): ReactElement {
+export function AnalysisPreview({ results }: AnalysisPreviewProps): ReactElement {
   const colors = useThemeColors();
   const { test, isDiagnosisPending } = results;
   const { tasks } = summarizeResults({ tasks: results.tasks, submissions: results.submissions });
@@ -58,7 +56,7 @@ export const AnalysisPreview = memo(function AnalysisPreview({
       </Touchable>
     </TaskChart>
   );
-});
+}
 
 const styles = StyleSheet.create({
   link: {

@@ -6,7 +6,7 @@ import {
 } from '@dry-run/domain';
 import { TOPIC_NAMES } from '@dry-run/engine';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { getScoreColor } from '../../../../constants/colors';
 import { SPACING } from '../../../../constants/layout';
@@ -118,9 +118,7 @@ function sortByCorrectPercent<Summary extends TaskSummary | TopicSummary>(
 }
 
 /** Memoised, since it reads every answer of every submission. */
-export const AnalysisSections = memo(function AnalysisSections({
-  results,
-}: ResultsProps): ReactElement {
+export function AnalysisSections({ results }: ResultsProps): ReactElement {
   const { tasks, topics } = summarizeResults(results);
   return (
     <>
@@ -148,4 +146,4 @@ export const AnalysisSections = memo(function AnalysisSections({
       </ListGroup>
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { createJoinLink } from '@dry-run/domain';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -36,10 +36,7 @@ export function JoinCodeText({ joinCode, width }: JoinCodeProps): ReactElement {
 }
 
 /** Dark on white in both themes, because many scanners cannot read an inverted code. */
-export const JoinQrCode = memo(function JoinQrCode({
-  joinCode,
-  width,
-}: JoinCodeProps): ReactElement {
+export function JoinQrCode({ joinCode, width }: JoinCodeProps): ReactElement {
   const colors = useThemeColors();
   const padding = Math.round(width * QUIET_ZONE_RATIO);
   return (
@@ -57,4 +54,4 @@ export const JoinQrCode = memo(function JoinQrCode({
       />
     </View>
   );
-});
+}
