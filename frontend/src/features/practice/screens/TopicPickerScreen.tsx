@@ -48,7 +48,7 @@ export function TopicPickerScreen(): ReactElement {
         <TopicsHeader topics={options.topics} onChange={topics => changeOptions({ topics })} />
         <QueryContent
           query={ratingsQuery}
-          skeletonHeights={[570]}
+          skeletonHeights={TOPIC_IDS.map(() => 46)}
           errorTitle="Could not load your topics"
         >
           {ratings => (
