@@ -67,15 +67,13 @@ it('keeps a test closed when an earlier join is processed after the close', asyn
   await expectRefusal(joinStudent(test.id), 'TEST_CLOSED');
 });
 
-it('keeps a grade from closing when a join in flight extends the test', async () => {
-  const { test, student, correctAnswers } = await startParticipation({ timeLimitMin: 5 });
+it('keeps a grade from closing when a later submission has read the test as open', async () => {
+  const { test, student, correctAnswers, closeTest } = await startParticipation();
   await student.saveAnswers(correctAnswers.slice(0, 1));
-  clock.advanceBy({ minutes: 7 });
-  await student.getParticipation();
+  await closeTest();
 
-  clock.advanceBy({ seconds: -1 });
-  await joinStudent(test.id);
-  clock.advanceBy({ minutes: 1 });
+  // Restores the value that a request reads just before the close commits.
+  await backend.database.runQuery(`UPDATE tests SET closes_at = NULL WHERE id = '${test.id}'`);
 
   await expectRefusal(student.submitTest({ answers: correctAnswers }), 'TEST_CLOSED', {
     submission: { score: 1 },

@@ -64,7 +64,8 @@ export const tests = pgTable('tests', {
   openUntil: timestamp('open_until', WITH_TIME_ZONE),
   lastStartedAt: timestamp('last_started_at', WITH_TIME_ZONE),
   closesAt: timestamp('closes_at', WITH_TIME_ZONE),
-  isClosedByOwner: boolean('is_closed_by_owner').notNull(),
+  /** Despite the column's name, an automatic closing sets it too. */
+  isClosingFinal: boolean('is_closed_by_owner').notNull(),
 });
 
 export const participations = pgTable('participations', {

@@ -1,4 +1,4 @@
-// Nothing runs when a test closes. The first request that needs the grades stores them.
+// Nothing runs when a test closes. Later requests make the closing final and store the grades.
 import { gradeAtClosing, isTestClosed, type TestRecord } from '@dry-run/domain';
 
 import {
@@ -6,11 +6,38 @@ import {
   lockUngradedParticipations,
   storeUndiagnosedSubmissions,
 } from '../database/closingQueries';
-import { runTransaction } from '../database/connection';
+import { runTransaction, type Database } from '../database/connection';
+import { lockTest, updateTestRow } from '../database/testQueries';
 import type { ServiceContext } from './serviceContext';
 
 /** Bounds the memory for participants' tasks, and the time for which rows are locked. */
 const GRADING_BATCH_SIZE = 50;
+
+function isClosingPending(test: TestRecord, now: Date): boolean {
+  return isTestClosed(test, now) && !test.isClosingFinal;
+}
+
+/**
+ * Returns the current test, which cannot reopen if it is closed at `now`. Call it before revealing
+ * or grading, because a join or an extension that arrived before `closesAt` can commit after it.
+ */
+export async function finalizeClosing<StoredTest extends TestRecord>(
+  database: Database,
+  test: StoredTest,
+  now: Date
+): Promise<StoredTest> {
+  if (!isClosingPending(test, now)) {
+    return test;
+  }
+  return runTransaction(database, async transaction => {
+    const lockedTest = { ...test, ...(await lockTest(transaction, test.id)) };
+    if (!isClosingPending(lockedTest, now)) {
+      return lockedTest;
+    }
+    await updateTestRow(transaction, test.id, { isClosingFinal: true });
+    return { ...lockedTest, isClosingFinal: true };
+  });
+}
 
 /** Leaves the diagnosis, which costs far more, to `diagnosePendingSubmissions`. */
 export function gradeClosedParticipations(

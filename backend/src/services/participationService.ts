@@ -1,16 +1,20 @@
 import * as domain from '@dry-run/domain';
 import type { Caller, TestRecord } from '@dry-run/domain';
 
-import { runTransaction, type Executor } from '../database/connection';
+import { runTransaction, type Database } from '../database/connection';
 import * as queries from '../database/participationQueries';
 import { findTest } from '../database/testQueries';
-import { gradeClosedParticipations } from './closingService';
+import { finalizeClosing, gradeClosedParticipations } from './closingService';
 import type { ServiceContext } from './serviceContext';
 
-async function getPublishedTest(executor: Executor, testId: string): Promise<TestRecord> {
-  const test = await findTest(executor, testId);
+async function getPublishedTest(
+  database: Database,
+  testId: string,
+  now: Date
+): Promise<TestRecord> {
+  const test = await findTest(database, testId);
   domain.assertPublishedTest(test);
-  return test;
+  return finalizeClosing(database, test, now);
 }
 
 export async function getParticipation(
@@ -19,7 +23,7 @@ export async function getParticipation(
   testId: string
 ): Promise<domain.Participation> {
   const { database } = context;
-  const test = await getPublishedTest(database, testId);
+  const test = await getPublishedTest(database, testId, now);
   if (domain.isTestClosed(test, now)) {
     await gradeClosedParticipations(context, test, [userId], now);
   }
@@ -37,9 +41,10 @@ export async function saveAnswers(
   const { database } = context;
   const { userId, now } = caller;
   const key = { testId, userId };
-  const { test, participation } = await queries.findTestAndParticipation(database, key);
-  domain.assertPublishedTest(test);
+  const { test: storedTest, participation } = await queries.findTestAndParticipation(database, key);
+  domain.assertPublishedTest(storedTest);
   domain.assertJoined(participation);
+  const test = await finalizeClosing(database, storedTest, now);
   domain.assertCanSaveAnswers(test, participation, update.answers, now);
   const remainingSec = domain.calculateRemainingSec(test, participation.startedAt, now);
   if (domain.isUpdateStale(participation, update)) {
@@ -59,7 +64,7 @@ export async function submitTest(
   testId: string,
   request: domain.SubmissionRequest
 ): Promise<domain.SubmissionReceipt> {
-  const test = await getPublishedTest(database, testId);
+  const test = await getPublishedTest(database, testId, now);
   const participation = await runTransaction(database, async transaction => {
     const stored = await queries.lockParticipation(transaction, { testId, userId });
     domain.assertJoined(stored);

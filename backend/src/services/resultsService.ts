@@ -10,7 +10,7 @@ import {
 import { listUndiagnosedIds } from '../database/diagnosisQueries';
 import { findParticipationById, listParticipations } from '../database/participationQueries';
 import { findTest, findTestWithTasks } from '../database/testQueries';
-import { gradeClosedTests } from './closingService';
+import { finalizeClosing, gradeClosedTests } from './closingService';
 import type { ServiceContext } from './serviceContext';
 
 const MAX_AWAITED_DIAGNOSIS_COUNT = 3;
@@ -37,8 +37,9 @@ export async function getResults(
   testId: string
 ): Promise<TestResults> {
   const { database } = context;
-  const test = await findTestWithTasks(database, testId);
-  assertOwnedTest(test, userId);
+  const storedTest = await findTestWithTasks(database, testId);
+  assertOwnedTest(storedTest, userId);
+  const test = await finalizeClosing(database, storedTest, now);
   await gradeClosedTests(context, [test], now);
   const isDiagnosed = await diagnosePendingSubmissions(context, testId);
   const results = toTestResults(test, await listParticipations(database, testId), now);

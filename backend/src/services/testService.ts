@@ -6,7 +6,7 @@ import { runTransaction } from '../database/connection';
 import { listOutcomesByTestId } from '../database/participationQueries';
 import * as queries from '../database/testQueries';
 import { lockUser } from '../database/userQueries';
-import { gradeClosedTests } from './closingService';
+import { finalizeClosing, gradeClosedTests } from './closingService';
 import type { ServiceContext } from './serviceContext';
 
 async function loadOutcomes(
@@ -47,13 +47,14 @@ export async function updateTest(
   testId: string,
   update: domain.TestUpdate
 ): Promise<Test> {
-  const test = await runTransaction(context.database, async transaction => {
+  const savedTest = await runTransaction(context.database, async transaction => {
     const storedTest = await queries.lockTestWithTasks(transaction, testId);
     domain.assertOwnedTest(storedTest, userId);
     const updatedTest = domain.applyTestUpdate(storedTest, update, now);
     await queries.updateTestRow(transaction, testId, updatedTest);
     return updatedTest;
   });
+  const test = await finalizeClosing(context.database, savedTest, now);
   const outcomes = await loadOutcomes(context, [test], now);
   return domain.toTest(test, outcomes.get(test.id) ?? [], now);
 }
@@ -71,7 +72,10 @@ export async function listTests(
   context: ServiceContext,
   { userId, now }: Caller
 ): Promise<domain.TestList> {
-  const tests = await queries.listOwnedTests(context.database, userId);
+  const tests = [];
+  for (const storedTest of await queries.listOwnedTests(context.database, userId)) {
+    tests.push(await finalizeClosing(context.database, storedTest, now));
+  }
   const outcomes = await loadOutcomes(context, tests, now);
   return { tests: tests.map(test => domain.toTest(test, outcomes.get(test.id) ?? [], now)) };
 }

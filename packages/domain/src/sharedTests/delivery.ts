@@ -22,7 +22,7 @@ function assertNotSubmitted(
   }
 }
 
-/** A grade reveals the answers, so it stands even if a join in flight then extends `closesAt`. */
+/** A grade reveals the answers, so it stands even if the test was read before its closing. */
 function wasGradedBy({ submission }: ParticipationRecord, time: Date): boolean {
   return submission !== null && new Date(submission.submittedAt) <= time;
 }

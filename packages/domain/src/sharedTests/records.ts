@@ -21,7 +21,8 @@ export interface TestRecord extends Omit<TestSettings, 'openUntil'> {
   /** The latest start of a participant other than the owner. It outlives that account. */
   lastStartedAt: Date | null;
   closesAt: Date | null;
-  isClosedByOwner: boolean;
+  /** True once a request has closed the test or found it closed. `closesAt` then never moves. */
+  isClosingFinal: boolean;
 }
 
 export type AnswersByTaskId = Record<string, string>;

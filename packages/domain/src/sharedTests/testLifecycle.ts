@@ -53,7 +53,7 @@ export function createDraft(
     openUntil: parseOptionalTime(settings.openUntil),
     lastStartedAt: null,
     closesAt: null,
-    isClosedByOwner: false,
+    isClosingFinal: false,
   };
   assertOpenUntilInFuture(test.openUntil, now);
   return { ...test, tasks: generateTestTasks(test) };
@@ -114,7 +114,7 @@ function changeState(test: StoredTest, update: TestUpdate, now: Date): StoredTes
     return scheduleClosing({ ...test, publishedAt: now }, now);
   }
   if (state === 'open' && update.state === 'closed') {
-    return { ...test, closesAt: now, isClosedByOwner: true };
+    return { ...test, closesAt: now, isClosingFinal: true };
   }
   throw createStateError('state', state);
 }

@@ -61,8 +61,8 @@ export function calculateLateSec(test: TestRecord, startedAt: Date, now: Date): 
 
 /**
  * Returns the time at which to judge a request that can move `closesAt`. One that arrived before
- * the owner's close but acquired the test's lock after it must not reopen the test.
+ * `closesAt` but acquired the test's lock after the closing became final must not reopen the test.
  */
 export function getWriteTime(test: TestRecord, arrivedAt: Date): Date {
-  return test.isClosedByOwner ? getLaterTime(arrivedAt, test.closesAt) : arrivedAt;
+  return test.isClosingFinal ? getLaterTime(arrivedAt, test.closesAt) : arrivedAt;
 }
