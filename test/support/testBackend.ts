@@ -14,17 +14,16 @@ export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
 interface TestBackendOptions {
   clock?: TestClock;
+  /** Migrated at start and dropped at stop. Defaults to an empty one. */
+  database?: Awaited<ReturnType<typeof createTemporaryDatabase>>;
   port?: number;
   trustProxy?: string;
 }
 
 /** Starts the backend in this process, with CORS, its own database and its own SMTP server. */
-export async function startTestBackend({
-  clock = createTestClock(),
-  port = 0,
-  trustProxy,
-}: TestBackendOptions = {}) {
-  const database = await createTemporaryDatabase();
+export async function startTestBackend(options: TestBackendOptions = {}) {
+  const { clock = createTestClock(), port = 0, trustProxy } = options;
+  const database = options.database ?? (await createTemporaryDatabase());
   await applyMigrations(database.url);
   let mailCatcher = await startMailCatcher();
   const logLines: string[] = [];

@@ -68,6 +68,12 @@ export const tests = pgTable('tests', {
   isClosingFinal: boolean('is_closed_by_owner').notNull(),
 });
 
+export const paperVariants = pgTable('paper_variants', {
+  testId: uuid('test_id').notNull(),
+  variantIndex: integer('variant_index').notNull(),
+  tasks: json('tasks').$type<GeneratedTask[]>().notNull(),
+});
+
 export const participations = pgTable('participations', {
   id: uuid('id').primaryKey(),
   sequenceNumber: bigint('sequence_number', { mode: 'number' }).generatedAlwaysAsIdentity(),

@@ -104,7 +104,7 @@ export async function updateTestRow(
   await executor.update(tests).set(changes).where(eq(tests.id, testId));
 }
 
-/** Cascades to the test's participations. */
+/** Cascades to the test's participations and variants. */
 export async function deleteTestRow(executor: Executor, testId: string): Promise<void> {
   await executor.delete(tests).where(eq(tests.id, testId));
 }

@@ -14,13 +14,8 @@ import { z } from 'zod';
 import { getCaller } from '../http/authentication';
 import { getResults, getSubmission } from '../services/resultsService';
 import type { ServiceContext } from '../services/serviceContext';
-import {
-  createTest,
-  deleteTest,
-  getVariants,
-  listTests,
-  updateTest,
-} from '../services/testService';
+import { createTest, deleteTest, listTests, updateTest } from '../services/testService';
+import { getVariants } from '../services/variantService';
 import { NO_CONTENT, testParamsSchema } from './routeSchemas';
 
 /** The routes of a test's owner. */

@@ -1,11 +1,13 @@
 import * as domain from '@dry-run/domain';
 import type { Caller, Test, TestRecord } from '@dry-run/domain';
 import { randomInt, randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { runTransaction } from '../database/connection';
 import { listOutcomesByTestId } from '../database/participationQueries';
 import * as queries from '../database/testQueries';
 import { lockUser } from '../database/userQueries';
+import { deleteVariants } from '../database/variantQueries';
 import { finalizeClosing, gradeClosedTests } from './closingService';
 import type { ServiceContext } from './serviceContext';
 
@@ -52,6 +54,9 @@ export async function updateTest(
     domain.assertOwnedTest(storedTest, userId);
     const updatedTest = domain.applyTestUpdate(storedTest, update, now);
     await queries.updateTestRow(transaction, testId, updatedTest);
+    if (!isDeepStrictEqual(updatedTest.tasks, storedTest.tasks)) {
+      await deleteVariants(transaction, testId);
+    }
     return updatedTest;
   });
   const test = await finalizeClosing(context.database, savedTest, now);
@@ -78,20 +83,4 @@ export async function listTests(
   }
   const outcomes = await loadOutcomes(context, tests, now);
   return { tests: tests.map(test => domain.toTest(test, outcomes.get(test.id) ?? [], now)) };
-}
-
-export async function getVariants(
-  { database, engineJobs }: ServiceContext,
-  caller: Caller,
-  testId: string,
-  variantCount: number
-): Promise<domain.VariantList> {
-  const test = await queries.findTestWithTasks(database, testId);
-  domain.assertOwnedTest(test, caller.userId);
-  const variants = [];
-  // One job at a time, so that a student's job never queues behind all of the variants.
-  for (let variantIndex = 0; variantIndex < variantCount; variantIndex += 1) {
-    variants.push({ tasks: await engineJobs.generatePaperTasks({ test, variantIndex }) });
-  }
-  return { variants };
 }

@@ -11,14 +11,8 @@ import { calculateClosingTime, getTestState, getWriteTime } from './timing';
 type StoredTest = WithTasks<TestRecord>;
 
 const SEED_LIMIT = 2 ** 32;
-const DRAFT_ONLY_FIELDS = [
-  'topics',
-  'langs',
-  'count',
-  'difficulty',
-  'timeLimitMin',
-  'shuffle',
-] as const;
+const TASK_FIELDS = ['topics', 'langs', 'count', 'difficulty'] as const;
+const DRAFT_ONLY_FIELDS = [...TASK_FIELDS, 'timeLimitMin', 'shuffle'] as const;
 
 function createStateError(field: string, state: TestState): ApiError {
   const message = `${field}: this change is not allowed in state "${state}"`;
@@ -82,7 +76,8 @@ function changeDraftFields(test: StoredTest, update: TestUpdate, now: Date): Sto
     ...test,
     ...Object.fromEntries(changedFields.map(field => [field, update[field]])),
   };
-  return { ...draft, tasks: generateTestTasks(draft) };
+  const needsNewTasks = TASK_FIELDS.some(field => changedFields.includes(field));
+  return needsNewTasks ? { ...draft, tasks: generateTestTasks(draft) } : draft;
 }
 
 /** Removing `openUntil` after every deadline has passed closes the test now, not in the past. */
