@@ -69,8 +69,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  registerAuthentication(app, database, clock);
   await registerRateLimit(app);
+  registerAuthentication(app, database, clock);
   await registerOpenApi(app);
 
   for (const routes of [

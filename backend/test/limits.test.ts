@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { expectRefusal } from '../../test/support/expectRefusal';
 import { DEFAULT_TEST_SETTINGS } from '../../test/support/scenarios';
@@ -48,6 +48,32 @@ it('limits one account without affecting a classmate at the same address', async
 
   await expectRefusal(api.getRating(student.token), 'RATE_LIMITED');
   expect(await api.getRating(classmate.token)).toHaveProperty('ratings');
+});
+
+describe('after 1,200 failed authentications from an address', () => {
+  async function getStatusCode(token, remoteAddress = '192.0.2.3') {
+    return (await sendRequest('GET /rating', { token, remoteAddress })).statusCode;
+  }
+
+  beforeAll(async () => {
+    for (let index = 0; index < 1200; index += 1) {
+      expect(await getStatusCode('unknown')).toBe(401);
+    }
+  });
+
+  it.each(['unknown', undefined])('limits a request whose token is %s', async token => {
+    expect(await getStatusCode(token)).toBe(429);
+  });
+
+  it('accepts a valid token from that address', async () => {
+    const { token } = await backend.signIn();
+
+    expect(await getStatusCode(token)).toBe(200);
+  });
+
+  it('does not limit another address', async () => {
+    expect(await getStatusCode('unknown', '192.0.2.4')).toBe(401);
+  });
 });
 
 it('admits 1,000 participants and no more', async () => {

@@ -16,6 +16,13 @@ it('reports 503 on /health while the database is down', async () => {
   await expect.poll(async () => (await sendRequest('GET /health')).statusCode).toBe(200);
 });
 
+it('refuses a missing token without the database', async () => {
+  await database.setAvailable(false);
+  onTestFinished(() => database.setAvailable(true));
+
+  expect((await sendRequest('GET /rating')).statusCode).toBe(401);
+});
+
 it('accepts the retry of a submission once the database is back', async () => {
   const { student, correctAnswers: answers } = await backend.startParticipation();
   await database.setAvailable(false);

@@ -1,4 +1,4 @@
-import type { Caller, Clock } from '@dry-run/domain';
+import { hasErrorCode, type Caller, type Clock } from '@dry-run/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Database } from '../database/connection';
@@ -28,7 +28,7 @@ export function getCaller({ userId, now }: FastifyRequest): Caller {
   return { userId, now };
 }
 
-/** Requires a session on every route that is not marked public. */
+/** Requires a session on every route that is not marked public. Needs the rate limit plugin. */
 export function registerAuthentication(
   app: FastifyInstance,
   database: Database,
@@ -36,13 +36,23 @@ export function registerAuthentication(
 ): void {
   app.decorateRequest('userId', '');
   app.decorateRequest('now');
+  // Only a failed request reaches this limiter, so it cannot refuse a classmate's valid token.
+  const limitFailures = app.rateLimit({ keyGenerator: request => request.ip }).bind(app);
 
   // The clock is read after the body, so that a slow upload cannot hold a time before a deadline,
   // and before the first query, so that waiting for the database cannot make a submission late.
-  app.addHook('preValidation', async request => {
+  app.addHook('preValidation', async (request, reply) => {
     request.now = clock.getNow();
-    if (!request.is404 && !request.routeOptions.config.isPublic) {
+    if (request.is404 || request.routeOptions.config.isPublic) {
+      return;
+    }
+    try {
       request.userId = await authenticateToken(database, getBearerToken(request), request.now);
+    } catch (error) {
+      if (hasErrorCode(error, 'UNAUTHENTICATED')) {
+        await limitFailures(request, reply);
+      }
+      throw error;
     }
   });
 }

@@ -42,7 +42,7 @@ export async function authenticateToken(
   token: string,
   now: Date
 ): Promise<string> {
-  const session = await queries.findSession(database, hashToken(token));
+  const session = token === '' ? undefined : await queries.findSession(database, hashToken(token));
   assertSessionActive(session, now);
   if (now >= addMilliseconds(session.lastUsedAt, USE_RECORDING_INTERVAL_MS)) {
     await queries.updateSessionUse(database, session.tokenHash, now);
