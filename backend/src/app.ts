@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { connectDatabase } from './database/connection';
 import { registerAuthentication } from './http/authentication';
+import { registerCompression } from './http/compression';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { CompletionLogController, createLoggerOptions, type LogStream } from './http/logging';
 import { registerOpenApi } from './http/openApi';
@@ -71,6 +72,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setNotFoundHandler(handleUnknownRoute);
   await registerRateLimit(app);
   registerAuthentication(app, database, clock);
+  await registerCompression(app);
   await registerOpenApi(app);
 
   for (const routes of [
