@@ -164,6 +164,32 @@ describe('a published test', () => {
     expect(await screen.findByText('Loops, 9B')).toBeVisible();
   });
 
+  it('keeps a date that another device set while its title was being edited', async () => {
+    const device = await createTeacherDevice();
+    const { teacher, test } = await device.publishTest({ timeLimitMin: 20 });
+    await device.launchApp('/tests');
+    await pressButton('Actions for Loops check');
+    await pressButton('Edit');
+    await enterText('Title', 'Loops, 9B');
+    const openUntil = device.clock.getTimestampIn({ minutes: 600 });
+    await device.apiClient.updateTest(teacher.token, test.id, { openUntil });
+
+    await pressButton('Save');
+
+    await screen.findByText('Loops, 9B');
+    expect(await device.listTests()).toMatchObject([{ openUntil }]);
+  });
+
+  it('saves the removal of its date', async () => {
+    const device = await openMenuItem('Edit');
+    await pressControl('radio', /^When everyone’s time is up/);
+
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Actions for Loops check' });
+    expect(await device.listTests()).toMatchObject([{ openUntil: null }]);
+  });
+
   it('warns that removing its date can close it', async () => {
     await openMenuItem('Edit');
 

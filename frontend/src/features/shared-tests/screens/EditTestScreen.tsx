@@ -1,5 +1,5 @@
-import type { Test } from '@dry-run/domain';
-import type { ReactElement } from 'react';
+import type { Test, TestSettings } from '@dry-run/domain';
+import { useState, type ReactElement } from 'react';
 
 import { navigateBack } from '../../../components/ui';
 import { TestForm } from '../components/TestForm';
@@ -8,12 +8,19 @@ import { pickSettings } from '../initialSettings';
 
 export function EditTestScreen({ test }: { test: Test }): ReactElement {
   const update = useUpdateTest(test);
+  const [initialSettings] = useState(() => pickSettings(test));
+
+  // Another device may have set `openUntil` since the form mounted, and undoing it can close the test.
+  function saveSettings({ openUntil, ...settings }: TestSettings): void {
+    update.mutate(openUntil === initialSettings.openUntil ? settings : { ...settings, openUntil });
+  }
+
   return (
     <TestForm
       heading="Edit test"
-      initialSettings={pickSettings(test)}
+      initialSettings={initialSettings}
       publishedTest={test.state === 'draft' ? undefined : test}
-      saveMutation={update}
+      saveMutation={{ ...update, mutate: saveSettings }}
       onSaved={navigateBack}
     />
   );
