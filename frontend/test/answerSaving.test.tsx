@@ -104,6 +104,19 @@ it('saves an answer after another phone has saved a higher revision', async () =
   expect((await getParticipation()).answers).toEqual([{ taskId, given: '4' }]);
 });
 
+it('submits the answer of a save that is refused with TIME_EXPIRED', async () => {
+  const { device, listSubmissions, taskId } = await startTypedTask({ timeLimitMin: 5 });
+  const refusal = new ApiError('TIME_EXPIRED', 'The deadline has passed');
+  jest.spyOn(device.apiClient, 'saveAnswers').mockRejectedValue(refusal);
+
+  await pressButton('4');
+  await advanceTime({ seconds: 2 });
+
+  await screen.findByText('Delivered');
+  const [{ answers }] = await listSubmissions();
+  expect(answers).toContainEqual(expect.objectContaining({ taskId, given: '4' }));
+});
+
 it.each([
   ['NO_CONNECTION', 'Offline · saved on this phone'],
   ['DATABASE_UNAVAILABLE', 'Not synced · saved on this phone'],
