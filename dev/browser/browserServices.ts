@@ -11,6 +11,8 @@ import { browserTokenStore } from './browserTokenStore';
 export const browserServices: DeviceServices = {
   database: browserDatabase,
   DateTimePicker: BrowserDateTimePicker,
+  // A download leaves no copy in the app's storage.
+  deleteExportFiles: () => undefined,
   documentPrinter: browserDocumentPrinter,
   networkStatus: browserNetworkStatus,
   qrScanner: browserQrScanner,

@@ -41,6 +41,13 @@ describe('deleting the account', () => {
     expect(await device.tokenStore.readToken()).toBeNull();
   });
 
+  it('deletes the exported gradebooks and PDFs', async () => {
+    const { device } = await deleteAccountAfterTest();
+
+    await screen.findByText('Sign in');
+    expect(device.deleteExportFiles).toHaveBeenCalled();
+  });
+
   it('deletes nothing offline', async () => {
     const { device } = await deleteAccountAfterTest({ isConnected: false });
 
@@ -49,11 +56,16 @@ describe('deleting the account', () => {
   });
 });
 
+async function createDeviceWithPractice() {
+  const device = await createDevice();
+  const { userId, token } = await device.storeSession(STUDENT_EMAIL);
+  await storePractice(device.database, { ownerId: userId });
+  return { device, token };
+}
+
 describe('a lost response to deleting the account', () => {
   async function deleteAccountWithTimeout() {
-    const device = await createDevice();
-    const { userId, token } = await device.storeSession(STUDENT_EMAIL);
-    await storePractice(device.database, { ownerId: userId });
+    const { device, token } = await createDeviceWithPractice();
     await device.launchApp('/settings');
     jest
       .spyOn(device.apiClient, 'deleteAccount')
@@ -90,6 +102,34 @@ describe('a lost response to deleting the account', () => {
     await completeSignIn(device.apiClient, STUDENT_EMAIL);
 
     expect(await device.database.getAllAsync('SELECT id FROM attempts', [])).toEqual([]);
+  });
+});
+
+describe('signing in to an account that the server has lost', () => {
+  async function signInWithNewUserId({ device, token }) {
+    await device.apiClient.deleteAccount(token);
+    await device.launchApp('/sign-in');
+    await completeSignIn(device.apiClient, STUDENT_EMAIL);
+  }
+
+  it('keeps the practice', async () => {
+    await signInWithNewUserId(await createDeviceWithPractice());
+
+    expect(await screen.findByLabelText('Overall rating 100 of 100')).toBeVisible();
+  });
+
+  it('keeps the practice after a deletion that failed offline', async () => {
+    const { device, token } = await createDeviceWithPractice();
+    await device.launchApp('/settings');
+    await device.networkStatus.setConnected(false);
+    await pressButton(/^Delete account/);
+    await pressButton('Delete');
+    await screen.findByText('Connection needed');
+    await device.networkStatus.setConnected(true);
+
+    await signInWithNewUserId({ device, token });
+
+    expect(await screen.findByLabelText('Overall rating 100 of 100')).toBeVisible();
   });
 });
 

@@ -1,14 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { printAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AndroidDateTimePicker } from '../src/services/device/AndroidDateTimePicker';
 import { cameraQrScanner } from '../src/services/device/cameraQrScanner';
+import { deleteExportFiles } from '../src/services/device/exportFiles';
 import { IosDateTimePicker } from '../src/services/device/IosDateTimePicker';
 import { systemDocumentPrinter } from '../src/services/device/systemDocumentPrinter';
 import { systemNetworkStatus } from '../src/services/device/systemNetworkStatus';
@@ -56,11 +57,11 @@ describe('systemDocumentPrinter', () => {
   });
 });
 
-describe('systemShareSheet', () => {
-  function getSharedFile() {
-    return new File(jest.mocked(shareAsync).mock.lastCall[0]);
-  }
+function getSharedFile() {
+  return new File(jest.mocked(shareAsync).mock.lastCall[0]);
+}
 
+describe('systemShareSheet', () => {
   it('replaces path separators in a file name', async () => {
     await systemShareSheet.shareCsvFile({ fileName: '../9/B.csv', content: 'Name' });
 
@@ -73,6 +74,33 @@ describe('systemShareSheet', () => {
     await systemShareSheet.shareCsvFile({ fileName: 'Loops.csv', content: 'Name' });
 
     expect(await getSharedFile().text()).toBe('Name');
+  });
+});
+
+describe('deleteExportFiles', () => {
+  it('deletes a shared CSV file', async () => {
+    await systemShareSheet.shareCsvFile({ fileName: 'Loops.csv', content: 'Name' });
+
+    deleteExportFiles();
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
+  it('deletes a shared PDF file', async () => {
+    const printedFile = new File(Paths.cache, 'printed.pdf');
+    printedFile.create();
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedFile.uri });
+    await systemDocumentPrinter.sharePdf({ fileName: 'Loops.pdf', html: '<p>Loops</p>' });
+
+    deleteExportFiles();
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
+  it('does not throw when the export directory is missing', () => {
+    deleteExportFiles();
+
+    expect(deleteExportFiles).not.toThrow();
   });
 });
 

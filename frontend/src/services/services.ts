@@ -14,6 +14,8 @@ export interface Services {
   apiClient: ApiClient;
   database: Database;
   DateTimePicker: DateTimePicker;
+  /** Deletes the copies that `shareCsvFile` and `sharePdf` leave on the phone. */
+  deleteExportFiles: () => void;
   documentPrinter: DocumentPrinter;
   installUrl: string;
   networkStatus: NetworkStatus;

@@ -38,6 +38,7 @@ function createTestServices({
     apiClient: createApi({ isReachable: networkStatus.isConnected }),
     database: createSqlJsDatabase(),
     DateTimePicker: FakeDateTimePicker,
+    deleteExportFiles: jest.fn(),
     documentPrinter: { printDocument: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     installUrl: 'https://example.com/dry-run',
     networkStatus,

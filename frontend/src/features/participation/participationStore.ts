@@ -15,11 +15,14 @@ const STORAGE_KEY_PREFIX = 'participation/';
 interface ParticipationState {
   /** By async-storage key. Each has its own row, because Android limits a row to 2 MB. */
   participations: Record<string, StoredParticipation>;
+  /** The async-storage keys of the rows that could not be parsed. */
+  corruptRowKeys: string[];
   hasLastWriteFailed: boolean;
 }
 
 const store = createStore<ParticipationState>(() => ({
   participations: {},
+  corruptRowKeys: [],
   hasLastWriteFailed: false,
 }));
 
@@ -27,10 +30,8 @@ function getStorageKey({ ownerId, testId }: ParticipationKey): string {
   return `${STORAGE_KEY_PREFIX}${ownerId}/${testId}`;
 }
 
-function replaceParticipations(participations: readonly StoredParticipation[]): void {
-  store.setState({
-    participations: Object.fromEntries(participations.map(item => [getStorageKey(item), item])),
-  });
+function filterKeysByOwner(storageKeys: readonly string[], ownerId: string): string[] {
+  return storageKeys.filter(key => key.startsWith(`${STORAGE_KEY_PREFIX}${ownerId}/`));
 }
 
 /** Returns null for a corrupt row, which must block neither the launch nor other submissions. */
@@ -48,9 +49,13 @@ export async function loadParticipations(): Promise<void> {
   const rows = await Promise.all(
     storageKeys
       .filter(key => key.startsWith(STORAGE_KEY_PREFIX))
-      .map(key => AsyncStorage.getItem(key))
+      .map(async key => ({ key, participation: parseRow(await AsyncStorage.getItem(key)) }))
   );
-  replaceParticipations(rows.flatMap(json => parseRow(json) ?? []));
+  const participations = rows.flatMap(row => row.participation ?? []);
+  store.setState({
+    participations: Object.fromEntries(participations.map(item => [getStorageKey(item), item])),
+    corruptRowKeys: rows.filter(row => row.participation === null).map(row => row.key),
+  });
 }
 
 export function findParticipation(key: ParticipationKey): StoredParticipation | undefined {
@@ -65,6 +70,7 @@ export async function saveParticipation(participation: StoredParticipation): Pro
   const storageKey = getStorageKey(participation);
   store.setState(state => ({
     participations: { ...state.participations, [storageKey]: participation },
+    corruptRowKeys: state.corruptRowKeys.filter(key => key !== storageKey),
   }));
   try {
     await AsyncStorage.setItem(storageKey, JSON.stringify(participation));
@@ -92,14 +98,40 @@ export function patchParticipation(
   return updateParticipation(key, participation => ({ ...participation, ...changes }));
 }
 
-export async function deleteParticipations(ownerId: string): Promise<void> {
-  const participations = Object.values(store.getState().participations);
-  replaceParticipations(participations.filter(item => item.ownerId !== ownerId));
-  await Promise.all(
-    participations
-      .filter(item => item.ownerId === ownerId)
-      .map(item => AsyncStorage.removeItem(getStorageKey(item)))
+async function deleteRows(storageKeys: readonly string[]): Promise<void> {
+  store.setState(state => ({
+    participations: Object.fromEntries(
+      Object.entries(state.participations).filter(([key]) => !storageKeys.includes(key))
+    ),
+    corruptRowKeys: state.corruptRowKeys.filter(key => !storageKeys.includes(key)),
+  }));
+  await Promise.all(storageKeys.map(key => AsyncStorage.removeItem(key)));
+}
+
+export function deleteCorruptRows(ownerId: string): Promise<void> {
+  return deleteRows(filterKeysByOwner(store.getState().corruptRowKeys, ownerId));
+}
+
+export function deleteParticipations(ownerId: string): Promise<void> {
+  const { participations, corruptRowKeys } = store.getState();
+  return deleteRows(
+    filterKeysByOwner([...Object.keys(participations), ...corruptRowKeys], ownerId)
   );
+}
+
+/** Deletes a source row only once its copy is written. */
+export async function transferParticipations(
+  sourceOwnerId: string,
+  targetOwnerId: string
+): Promise<void> {
+  const participations = Object.values(store.getState().participations);
+  for (const source of participations.filter(item => item.ownerId === sourceOwnerId)) {
+    await saveParticipation({ ...source, ownerId: targetOwnerId, isMissingOnServer: true });
+    if (!store.getState().hasLastWriteFailed) {
+      await deleteRows([getStorageKey(source)]);
+    }
+  }
+  await deleteCorruptRows(sourceOwnerId);
 }
 
 export function useParticipation(testId: string): StoredParticipation | undefined {
@@ -120,6 +152,10 @@ export function useParticipations(
       )
     )
   );
+}
+
+export function useCorruptRowCount(ownerId: string): number {
+  return useStore(store, state => filterKeysByOwner(state.corruptRowKeys, ownerId).length);
 }
 
 export function useHasWriteFailed(): boolean {

@@ -37,6 +37,7 @@ export function createStoredParticipation(
     answers: mergeAnswers({}, remote.answers),
     unsavedTaskIds: [],
     revision: 0,
+    isMissingOnServer: false,
     timer: createTimer(remote),
     durationSec: 0,
     rejectionCode: status === 'rejected' ? 'TEST_CLOSED' : null,
@@ -85,15 +86,27 @@ export function confirmSavedAnswers(
   };
 }
 
+/** Marks as unsaved the confirmed answers that `remote` lacks, as it does after a database restore. */
+function markLostAnswers(
+  participation: StoredParticipation,
+  remote: Participation
+): StoredParticipation {
+  const { answers, unsavedTaskIds } = participation;
+  const remoteAnswers = mergeAnswers({}, remote.answers);
+  const lostTaskIds = Object.keys(answers).filter(taskId => !(taskId in remoteAnswers));
+  return { ...participation, unsavedTaskIds: [...new Set([...unsavedTaskIds, ...lostTaskIds])] };
+}
+
 /** Takes the server's time and the answers from the student's other phones; unsaved ones win. */
 export function mergeRemoteProgress(
   participation: StoredParticipation,
   remote: Participation
 ): StoredParticipation {
+  const local = markLostAnswers(participation, remote);
   return {
-    ...participation,
+    ...local,
     title: remote.title,
-    answers: mergeAnswers({}, [...remote.answers, ...listUnsavedAnswers(participation)]),
+    answers: mergeAnswers({}, [...remote.answers, ...listUnsavedAnswers(local)]),
     timer: createTimer(remote),
   };
 }

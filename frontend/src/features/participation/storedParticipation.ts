@@ -25,6 +25,8 @@ export const storedParticipationSchema = z.object({
   unsavedTaskIds: z.array(z.string()),
   /** The highest revision that this phone has sent in a save, or received in a conflict. */
   revision: z.int().default(0),
+  /** True after the server has lost the participation. Nothing is sent until it is started again. */
+  isMissingOnServer: z.boolean().default(false),
   timer: testTimerSchema,
   /** `endedBy` and `durationSec` are set when the submission is queued. */
   endedBy: z.enum(['student', 'timeout']).optional(),
@@ -32,7 +34,7 @@ export const storedParticipationSchema = z.object({
   rejectionCode: z.enum(REJECTION_CODES).nullable(),
   /** The submission that counts. After a rejection it is not this phone's. */
   submission: studentSubmissionSchema.nullable(),
-  /** 'unknown' until the server has been asked; 'unavailable' if the test was deleted first. */
+  /** 'unknown' until the server has been asked; 'unavailable' if it no longer has the answers. */
   revealState: z.enum(['unknown', 'hidden', 'revealed', 'unavailable']),
   /** Stays true after the attempt is deleted, so that it is never inserted again. */
   wasAddedToHistory: z.boolean(),

@@ -2,6 +2,8 @@ import { hasErrorCode, type ApiClient, type VisibleTasks } from '@dry-run/domain
 
 import type { Database } from '../../services/database';
 import { callWithToken } from '../session/callWithToken';
+import { fetchParticipation } from './joinTest';
+import { markMissingOnServer } from './missingParticipation';
 import { findParticipation, patchParticipation, updateParticipation } from './participationStore';
 import {
   createSubmissionRequest,
@@ -97,14 +99,7 @@ async function deliverSubmission(context: SyncContext, queued: StoredParticipati
   }
 }
 
-/**
- * Runs the pending steps of a participation: saves its answers, submits it, then fetches the
- * revealed answers. It is safe to repeat after any failure. Calls for one key must not overlap.
- */
-export async function syncParticipation(
-  context: SyncContext,
-  key: ParticipationKey
-): Promise<void> {
+async function runPendingSteps(context: SyncContext, key: ParticipationKey): Promise<void> {
   const initial = findParticipation(key);
   if (initial?.status === 'running') {
     await syncRunningTest(context.apiClient, initial);
@@ -117,5 +112,27 @@ export async function syncParticipation(
     await deliverSubmission(context, participation);
   } else if (needsSync(participation)) {
     await fetchOutcome(context, key);
+  }
+}
+
+/**
+ * Runs the pending steps of a participation: saves its answers, submits it, then fetches the
+ * revealed answers. It is safe to repeat after any failure. Calls for one key must not overlap.
+ */
+export async function syncParticipation(
+  context: SyncContext,
+  key: ParticipationKey
+): Promise<void> {
+  try {
+    // The student may have started again, with other tasks, without this phone seeing the response.
+    if (findParticipation(key)?.isMissingOnServer) {
+      await fetchParticipation(context.apiClient, key);
+    }
+    await runPendingSteps(context, key);
+  } catch (error) {
+    if (hasErrorCode(error, 'PARTICIPATION_NOT_FOUND')) {
+      await updateParticipation(key, markMissingOnServer);
+    }
+    throw error;
   }
 }

@@ -10,6 +10,8 @@ const profileSchema = z.object({
   /** Empty until the user enters one. */
   displayName: z.string().catch(''),
   hasAcceptedTerms: z.boolean().catch(false),
+  /** Stored before the request that deletes the account, whose response can be lost. */
+  hasRequestedDeletion: z.boolean().catch(false),
 });
 
 type Profile = z.infer<typeof profileSchema>;
@@ -22,7 +24,7 @@ export const profileStore = createPersistentStore(
   z.record(z.string(), profileSchema.optional())
 );
 
-function saveProfile(ownerId: string, changes: Partial<Profile>): Promise<void> {
+export function saveProfile(ownerId: string, changes: Partial<Profile>): Promise<void> {
   return profileStore.updateState(profiles => ({
     ...profiles,
     [ownerId]: { ...DEFAULT_PROFILE, ...profiles[ownerId], ...changes },
@@ -44,6 +46,14 @@ export async function moveLocalDisplayName(userId: string): Promise<void> {
 
 export function deleteProfile(ownerId: string): Promise<void> {
   return profileStore.updateState(profiles => ({ ...profiles, [ownerId]: undefined }));
+}
+
+export function transferProfile(sourceOwnerId: string, targetOwnerId: string): Promise<void> {
+  return profileStore.updateState(profiles => ({
+    ...profiles,
+    [sourceOwnerId]: undefined,
+    [targetOwnerId]: profiles[sourceOwnerId] ?? profiles[targetOwnerId],
+  }));
 }
 
 export function useProfile(): Profile {

@@ -90,8 +90,9 @@ const DESCRIPTIONS: Record<ApiErrorCode, ErrorDescription> = {
   },
   PARTICIPATION_NOT_FOUND: {
     icon: 'search',
-    title: 'You have not joined this test',
-    message: 'Enter its code to join.',
+    title: 'Join this test again',
+    message:
+      'The server has no record that you started it. On Home, tap Join a test and enter its code.',
   },
   SUBMISSION_NOT_FOUND: {
     icon: 'search',

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Services } from '../services';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { cameraQrScanner } from './cameraQrScanner';
+import { deleteExportFiles } from './exportFiles';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { secureTokenStore } from './secureTokenStore';
 import { sqliteDatabase } from './sqliteDatabase';
@@ -16,6 +17,7 @@ export type DeviceServices = Omit<Services, 'apiClient' | 'installUrl'>;
 export const deviceServices: DeviceServices = {
   database: sqliteDatabase,
   DateTimePicker: Platform.OS === 'ios' ? IosDateTimePicker : AndroidDateTimePicker,
+  deleteExportFiles,
   documentPrinter: systemDocumentPrinter,
   networkStatus: systemNetworkStatus,
   qrScanner: cameraQrScanner,

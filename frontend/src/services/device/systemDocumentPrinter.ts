@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { DocumentPrinter, HtmlDocument } from '../documentPrinter';
-import { createCacheFile } from './createCacheFile';
+import { createExportFile } from './exportFiles';
 import { A4_PAGE_SIZE, appendPageRule, PAGE_MARGIN } from './pageLayout';
 
 /** iOS takes margins from the options, and Android from the document's CSS. */
@@ -34,7 +34,7 @@ async function printDocument({ html }: HtmlDocument): Promise<void> {
 
 async function sharePdf({ fileName, html }: HtmlDocument): Promise<void> {
   const { uri } = await printToFileAsync(createPrintOptions(html));
-  const namedFile = createCacheFile(fileName);
+  const namedFile = createExportFile(fileName);
   await new File(uri).move(namedFile, { overwrite: true });
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

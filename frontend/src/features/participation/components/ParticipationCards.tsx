@@ -6,6 +6,7 @@ import { IconTile, ListGroup, ListRow, Text } from '../../../components/ui';
 import { useDeliveryState } from '../hooks/useDeliveryState';
 import { useParticipations } from '../participationStore';
 import type { ParticipationProps } from '../storedParticipation';
+import { CorruptTestNotice } from './CorruptTestNotice';
 import { TimerBadge } from './TimerBadge';
 
 function ParticipationRow({ participation }: ParticipationProps): ReactElement {
@@ -30,16 +31,18 @@ function ParticipationRow({ participation }: ParticipationProps): ReactElement {
 }
 
 /** Leads to each test that is running, is waiting to be sent or has an outcome not yet seen. */
-export function ParticipationCards(): ReactElement | null {
+export function ParticipationCards(): ReactElement {
   const participations = useParticipations(participation => !participation.isOutcomeSeen);
-  if (participations.length === 0) {
-    return null;
-  }
   return (
-    <ListGroup>
-      {participations.map(participation => (
-        <ParticipationRow key={participation.testId} participation={participation} />
-      ))}
-    </ListGroup>
+    <>
+      {participations.length > 0 && (
+        <ListGroup>
+          {participations.map(participation => (
+            <ParticipationRow key={participation.testId} participation={participation} />
+          ))}
+        </ListGroup>
+      )}
+      <CorruptTestNotice />
+    </>
   );
 }

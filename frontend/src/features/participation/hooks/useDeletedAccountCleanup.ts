@@ -1,24 +1,35 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../../../services/services';
+import { profileStore } from '../../preferences/profileStore';
+import { invalidateHistory } from '../../rating/historyCache';
 import { sessionStore } from '../../session/sessionStore';
-import { deleteAccountData } from '../deleteAccountData';
+import { deleteAccountData, transferAccountData } from '../accountData';
 
-/** If signing in again gives an email a new `userId`, the server has deleted the previous one. */
+/**
+ * If signing in again gives an email a new `userId`, the server no longer has the previous one.
+ * Its data is deleted only if this phone requested the deletion. Otherwise the data is transferred,
+ * because restoring a database dump also removes accounts.
+ */
 export function useDeletedAccountCleanup(): void {
-  const { database } = useServices();
-  const { mutate: deleteData } = useMutation({
-    mutationFn: (userId: string) => deleteAccountData(database, userId),
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { mutate: cleanUpAccount } = useMutation({
+    mutationFn: ({ previousUserId, userId }: { previousUserId: string; userId: string }) =>
+      profileStore.getState()[previousUserId]?.hasRequestedDeletion
+        ? deleteAccountData(services, previousUserId)
+        : transferAccountData(services, previousUserId, userId),
+    onSettled: () => invalidateHistory(queryClient),
   });
 
   useEffect(
     () =>
       sessionStore.subscribe(({ account }, { account: previous }) => {
         if (previous && account?.email === previous.email && account.userId !== previous.userId) {
-          deleteData(previous.userId);
+          cleanUpAccount({ previousUserId: previous.userId, userId: account.userId });
         }
       }),
-    [deleteData]
+    [cleanUpAccount]
   );
 }
