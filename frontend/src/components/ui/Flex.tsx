@@ -22,7 +22,7 @@ export function Column({
   return (
     <View
       {...viewProps}
-      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
+      style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]}
     />
   );
 }
@@ -36,3 +36,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
 });
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }]))
+);

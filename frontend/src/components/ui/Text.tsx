@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../../constants/colors';
 import {
@@ -31,12 +31,14 @@ export function Text({
     <NativeText
       {...textProps}
       style={[
-        TEXT_VARIANTS[variant],
+        styles[variant],
         { color: colors[color] },
         font && { fontFamily: FONTS[font] },
-        isCentered && { textAlign: 'center' },
+        isCentered && styles.centered,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });

@@ -37,23 +37,28 @@ interface TaskPagerProps<Task> {
   renderOptions: OptionsRenderer<Task>;
 }
 
-/** Shows the task at `taskIndex`, then renders the next one hidden, so that Next is instant. */
+/**
+ * Shows the task at `taskIndex`. After that paint it unmounts the previous task and mounts the next
+ * one hidden, so that Next only swaps two pages.
+ */
 export function TaskPager<Task extends StudentTask>({
   tasks,
   taskIndex,
   renderOptions,
-}: TaskPagerProps<Task>): ReactElement[] {
-  const shownTaskIndex = useDeferredValue<number | null>(taskIndex, null);
-  const pageCount = shownTaskIndex === taskIndex ? 2 : 1;
-  return tasks
-    .slice(taskIndex, taskIndex + pageCount)
-    .map((task, offset) => (
-      <TaskPage
-        key={taskIndex + offset}
-        task={task}
-        taskIndex={taskIndex + offset}
-        isHidden={offset > 0}
-        renderOptions={renderOptions}
-      />
-    ));
+}: TaskPagerProps<Task>): ReactNode {
+  const paintedIndex = useDeferredValue<number | null>(taskIndex, null);
+  const mountedIndexes =
+    paintedIndex === null ? [taskIndex] : [taskIndex, paintedIndex, paintedIndex + 1];
+  return tasks.map(
+    (task, index) =>
+      mountedIndexes.includes(index) && (
+        <TaskPage
+          key={index}
+          task={task}
+          taskIndex={index}
+          isHidden={index !== taskIndex}
+          renderOptions={renderOptions}
+        />
+      )
+  );
 }
