@@ -32,6 +32,25 @@ function describeAnswer({ task, taskIndex, given }: GivenAnswer): string {
   return `Task ${taskIndex + 1}, ${TOPIC_NAMES[task.topic]}. ${answer}`;
 }
 
+interface GivenAnswerRowProps extends GivenAnswer {
+  onSelect: (answer: GivenAnswer) => void;
+}
+
+function GivenAnswerRow({ task, taskIndex, given, onSelect }: GivenAnswerRowProps): ReactElement {
+  const answer = { task, taskIndex, given };
+  return (
+    <ListRow
+      aria-label={describeAnswer(answer)}
+      leading={
+        <IconTile text={String(taskIndex + 1)} tone={isAnswered(given) ? 'accent' : 'neutral'} />
+      }
+      title={TOPIC_NAMES[task.topic]}
+      subtitle={<GivenAnswerText given={given} variant="caption" />}
+      onPress={() => onSelect(answer)}
+    />
+  );
+}
+
 interface GivenAnswerListProps {
   answers: readonly GivenAnswer[];
   onSelect: (answer: GivenAnswer) => void;
@@ -42,19 +61,7 @@ export function GivenAnswerList({ answers, onSelect }: GivenAnswerListProps): Re
   return (
     <ListGroup>
       {answers.map(answer => (
-        <ListRow
-          key={answer.task.id}
-          aria-label={describeAnswer(answer)}
-          leading={
-            <IconTile
-              text={String(answer.taskIndex + 1)}
-              tone={isAnswered(answer.given) ? 'accent' : 'neutral'}
-            />
-          }
-          title={TOPIC_NAMES[answer.task.topic]}
-          subtitle={<GivenAnswerText given={answer.given} variant="caption" />}
-          onPress={() => onSelect(answer)}
-        />
+        <GivenAnswerRow key={answer.task.id} {...answer} onSelect={onSelect} />
       ))}
     </ListGroup>
   );

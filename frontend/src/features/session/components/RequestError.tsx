@@ -17,9 +17,16 @@ function getRecoveryAction({ error, onRetry }: RequestErrorProps): LabeledAction
   return onRetry && { label: 'Try again', onPress: onRetry };
 }
 
-/** Reports a failed request beside content that is still useful. */
-export function RequestErrorNotice(props: RequestErrorProps): ReactElement {
-  return <Notice {...describeError(props.error)} action={getRecoveryAction(props)} />;
+/** Reports a failed request beside content that is still useful. `message` replaces the advice. */
+export function RequestErrorNotice(props: RequestErrorProps & { message?: string }): ReactElement {
+  const description = describeError(props.error);
+  return (
+    <Notice
+      {...description}
+      message={props.message ?? description.message}
+      action={getRecoveryAction(props)}
+    />
+  );
 }
 
 /** Replaces content that a failed request did not load. */

@@ -27,7 +27,7 @@ interface AnalysisPreviewProps {
   results: TestResults;
 }
 
-/** The chart by task, with a link to the analysis. Memoised, since it reads every answer. */
+/** The chart by task, with a link to the analysis. */
 export function AnalysisPreview({ results }: AnalysisPreviewProps): ReactElement {
   const colors = useThemeColors();
   const { test, isDiagnosisPending } = results;

@@ -117,7 +117,6 @@ function sortByCorrectPercent<Summary extends TaskSummary | TopicSummary>(
   return [...summaries].sort((left, right) => left.correctPercent - right.correctPercent);
 }
 
-/** Memoised, since it reads every answer of every submission. */
 export function AnalysisSections({ results }: ResultsProps): ReactElement {
   const { tasks, topics } = summarizeResults(results);
   return (

@@ -52,7 +52,7 @@ export function RemoteList<Item>({
       renderItem={({ item, index }) => renderCell(item, index)}
       ListHeaderComponent={
         <Column gap="md" style={[styles.column, styles.spaced]}>
-          <ReloadErrorNotice query={query} />
+          {query.isRefetchError && <ReloadErrorNotice query={query} />}
           {header}
         </Column>
       }

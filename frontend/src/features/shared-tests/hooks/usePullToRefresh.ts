@@ -6,12 +6,12 @@ interface PullToRefresh {
 }
 
 /** Unlike the query's `isRefetching`, `isRefreshing` ignores polls and other background reloads. */
-export function usePullToRefresh(query: { refetch: () => Promise<unknown> }): PullToRefresh {
+export function usePullToRefresh({ refetch }: { refetch: () => Promise<unknown> }): PullToRefresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshQuery(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await refetch();
     setIsRefreshing(false);
   }
 

@@ -19,7 +19,7 @@ function joinTasks({ submission, tasks }: SubmissionDetail): SubmissionWithTasks
   return { ...submission, answers };
 }
 
-/** Loads a submission with the student's own tasks. A submission never changes. */
+/** Loads a submission with the student's own tasks. */
 export function useSubmission(
   test: Test,
   submissionId: string
@@ -31,7 +31,6 @@ export function useSubmission(
     queryFn: () =>
       callWithToken(test.ownerId, token => apiClient.getSubmission(token, test.id, submissionId)),
     select: joinTasks,
-    staleTime: Infinity,
     enabled: isFocused,
   });
 }

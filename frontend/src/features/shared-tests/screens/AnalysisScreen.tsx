@@ -17,7 +17,7 @@ export function AnalysisScreen({ test }: { test: Test }): ReactElement {
       <RemoteContent query={resultsQuery} skeletonHeights={[116, 152, 180, 240]}>
         {results => (
           <ScreenBody {...pullToRefresh}>
-            <ReloadErrorNotice query={resultsQuery} />
+            {resultsQuery.isRefetchError && <ReloadErrorNotice query={resultsQuery} />}
             {results.submissions.length === 0 ? (
               <NoSubmissions test={test} />
             ) : (
