@@ -1,18 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/layout';
 import { IconButton } from './IconButton';
-
-/** Returns to the previous screen, or to Home when a link opened this one. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
-}
+import { navigateBack } from './navigateBack';
 
 interface BackButtonProps {
   icon?: 'arrow-left' | 'x';

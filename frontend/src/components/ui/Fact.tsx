@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { TEXT_VARIANTS } from '../../../constants/typography';
 import { Row } from './Flex';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 
 interface FactProps {
@@ -12,12 +12,9 @@ interface FactProps {
 }
 
 export function Fact({ icon, label }: FactProps): ReactElement {
-  const firstLineHeight = TEXT_VARIANTS.small.lineHeight * useWindowDimensions().fontScale;
   return (
     <Row style={styles.fact}>
-      <View style={[styles.icon, { height: firstLineHeight }]}>
-        <Icon name={icon} size={14} color="secondaryText" />
-      </View>
+      <LineIcon name={icon} size={14} color="secondaryText" textVariant="small" />
       <Text variant="small" color="secondaryText" style={styles.label}>
         {label}
       </Text>
@@ -26,7 +23,6 @@ export function Fact({ icon, label }: FactProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexShrink: 1, alignItems: 'flex-start', gap: 6 },
-  icon: { justifyContent: 'center' },
+  fact: { flexShrink: 1, gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Column, Row } from './Flex';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -9,7 +9,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <Row gap="xs">
-      <Icon name="alert-circle" size={14} color="destructive" />
+      <LineIcon name="alert-circle" size={14} color="destructive" textVariant="caption" />
       <Column isFlexible>
         <Text role="alert" variant="caption" color="destructive">
           {message}

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TONES, type Tone } from '../../../constants/colors';
 import { SPACING } from '../../../constants/layout';
-import { TEXT_VARIANTS } from '../../../constants/typography';
+import { FIXED_BAR_FONT_SCALE } from '../../../constants/typography';
 import { Card } from './Card';
 import { Column } from './Flex';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { LineIcon } from './LineIcon';
+import { IsInFooterContext } from './ScreenFooter';
 import { Text } from './Text';
 import { TextButton, type LabeledAction } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
@@ -17,7 +19,6 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabeledAction;
-  maxFontSizeMultiplier?: number;
 }
 
 /** A tinted message that screen readers announce when it appears. */
@@ -27,22 +28,25 @@ export function Notice({
   tone = 'warning',
   icon = 'alert-circle',
   action,
-  maxFontSizeMultiplier,
 }: NoticeProps): ReactElement {
   const { foreground, background } = TONES[tone];
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontSizeMultiplier ?? Infinity);
+  const maxFontScale = use(IsInFooterContext) ? FIXED_BAR_FONT_SCALE : undefined;
   useAnnouncement(`${title}. ${message ?? ''}`);
   return (
     <Card role="alert" color={background} style={styles.notice}>
-      <View style={[styles.icon, { height: TEXT_VARIANTS.heading.lineHeight * fontScale }]}>
-        <Icon name={icon} size={22} color={foreground} />
-      </View>
+      <LineIcon
+        name={icon}
+        size={22}
+        color={foreground}
+        textVariant="heading"
+        maxFontScale={maxFontScale}
+      />
       <Column isFlexible>
-        <Text variant="heading" color={foreground} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        <Text variant="heading" color={foreground} maxFontSizeMultiplier={maxFontScale}>
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="small" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          <Text variant="small" maxFontSizeMultiplier={maxFontScale}>
             {message}
           </Text>
         )}
@@ -58,6 +62,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', paddingVertical: SPACING.md },
-  icon: { justifyContent: 'center' },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
 });

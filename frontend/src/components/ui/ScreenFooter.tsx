@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -35,6 +35,9 @@ export function BottomPanel({
   return <View style={[styles.panel, themedStyle, !isBelowFooter && edgeStyle]}>{children}</View>;
 }
 
+/** Lets a Notice limit its text size in a footer, which cannot scroll. */
+export const IsInFooterContext = createContext(false);
+
 interface ScreenFooterProps extends Omit<BottomPanelProps, 'isBelowFooter'> {
   /** Keeps the footer mounted, so that showing it is quick. */
   isHidden?: boolean;
@@ -57,7 +60,9 @@ export function ScreenFooter({
   return (
     <Animated.View style={[keyboardStyle, isHidden && HIDDEN]}>
       <BottomPanel color={color} isAboveTabBar={isAboveTabBar}>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          <IsInFooterContext value>{children}</IsInFooterContext>
+        </View>
       </BottomPanel>
     </Animated.View>
   );

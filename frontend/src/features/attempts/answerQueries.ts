@@ -1,15 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
-
+import { formatLocalDate } from '../../formatting/formatLocalDate';
 import type { SqlReader, SqlTransaction, SqlValue } from '../../services/database';
 import type { Answer, AnsweredTask, Attempt } from './attempt';
 import { parseStoredTask } from './taskQueries';
 
 type AnswerRow = Omit<Answer, 'correct'> & { correct: 0 | 1; taskJson: string };
-
-/** Returns the calendar day of `date` in the phone's time zone, as `answers.local_date` holds it. */
-export function formatLocalDate(date: Date | string): string {
-  return formatISO(date, { representation: 'date' });
-}
 
 /** Returns false, and changes nothing, if the task already has an answer. */
 export async function insertAnswer(

@@ -5,8 +5,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subDays } from 'date-fns/subDays';
 
+import { formatLocalDate } from '../../formatting/formatLocalDate';
 import type { SqlReader } from '../../services/database';
-import { formatLocalDate } from '../attempts/answerQueries';
 import { listRatingsAt } from '../rating/ratingTimeline';
 
 export const TREND_DAY_COUNT = 30;

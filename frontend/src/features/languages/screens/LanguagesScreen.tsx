@@ -1,10 +1,10 @@
 import { ALL_LANGUAGES } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
 
-import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import {
   BackButton,
   Button,
+  FooterHint,
   ListGroup,
   navigateBack,
   Screen,
@@ -40,16 +40,7 @@ export function LanguagesScreen(): ReactElement {
       </ScreenBody>
       <ScreenFooter>
         {savePreferences.isError && <StorageErrorNotice title="Your languages were not saved" />}
-        {isEmpty && (
-          <Text
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-            isCentered
-          >
-            Pick at least one language
-          </Text>
-        )}
+        {isEmpty && <FooterHint>Pick at least one language</FooterHint>}
         <Button
           label="Save"
           isDisabled={isEmpty}

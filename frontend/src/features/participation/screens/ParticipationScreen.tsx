@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { BackButton, EmptyState, Screen, ScreenBody, ScreenHeader } from '../../../components/ui';
+import { EmptyScreen, Screen } from '../../../components/ui';
 import { useOwnerId } from '../../session/sessionStore';
 import { FinishedTest } from '../components/FinishedTest';
 import { RunningTest } from '../components/RunningTest';
@@ -15,17 +15,13 @@ export function ParticipationScreen({ testId }: { testId: string }): ReactElemen
 
   if (!participation) {
     return (
-      <Screen>
-        <ScreenHeader title="Test" leading={<BackButton />} />
-        <ScreenBody>
-          <EmptyState
-            icon="search"
-            title="This test is not on this phone"
-            message="Enter its code to take it, or to see your result."
-            action={{ label: 'Join a test', onPress: () => router.replace('/join') }}
-          />
-        </ScreenBody>
-      </Screen>
+      <EmptyScreen
+        headerTitle="Test"
+        icon="search"
+        title="This test is not on this phone"
+        message="Enter its code to take it, or to see your result."
+        action={{ label: 'Join a test', onPress: () => router.replace('/join') }}
+      />
     );
   }
   return (

@@ -1,12 +1,13 @@
 import { MAX_TASK_COUNT, MIN_TASK_COUNT } from '@dry-run/domain';
 import { findUnavailableTopics } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import {
   Button,
   Column,
+  FooterHint,
   Row,
   ScreenFooter,
   SegmentedControl,
@@ -19,9 +20,12 @@ import { UnavailableTopicsNotice } from '../../task/components/UnavailableTopics
 import { DIFFICULTY_SEGMENTS } from '../../task/difficultySegments';
 import { useStartPractice } from '../hooks/useStartPractice';
 
+const LABEL_WIDTH = 66;
+
 function FieldLabel({ children }: { children: string }): ReactElement {
+  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, FIXED_BAR_FONT_SCALE);
   return (
-    <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} style={styles.label}>
+    <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} style={{ minWidth }}>
       {children}
     </Text>
   );
@@ -51,16 +55,7 @@ export function PracticeOptionsFooter({
           unavailableTopics={unavailableTopics}
         />
       )}
-      {hasNoTopics && (
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-          isCentered
-        >
-          Pick at least one topic to start
-        </Text>
-      )}
+      {hasNoTopics && <FooterHint>Pick at least one topic to start</FooterHint>}
       <Row gap="sm">
         <FieldLabel>Difficulty</FieldLabel>
         <Column isFlexible>
@@ -95,6 +90,5 @@ export function PracticeOptionsFooter({
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 66 },
   start: { flex: 1, paddingHorizontal: 0 },
 });

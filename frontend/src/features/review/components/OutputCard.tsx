@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
-import { Card, Column, Icon, Text } from '../../../components/ui';
+import { Card, Column, LineIcon, Text } from '../../../components/ui';
 
 interface OutputCardProps {
   output: string;
@@ -18,9 +18,7 @@ export function OutputCard({ output, previousOutput }: OutputCardProps): ReactEl
       aria-label={output === '' ? 'Nothing printed yet' : `Printed so far: ${output.trimEnd()}`}
       style={styles.card}
     >
-      <View style={styles.icon}>
-        <Icon name="terminal" size={16} color="secondaryText" />
-      </View>
+      <LineIcon name="terminal" size={16} color="secondaryText" textVariant="small" />
       <Column isFlexible>
         {output === '' ? (
           <Text variant="small" color="secondaryText">
@@ -41,6 +39,5 @@ export function OutputCard({ output, previousOutput }: OutputCardProps): ReactEl
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md },
-  icon: { paddingTop: 2 },
   output: { fontSize: 15, lineHeight: 20 },
 });

@@ -4,26 +4,17 @@ import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { HIDDEN } from '../../../../constants/layout';
-import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
-import { Column, FieldError, Text } from '../../../components/ui';
+import { Column, FieldError, FooterHint } from '../../../components/ui';
 import { getOptionLetter } from '../optionLetters';
 import { AnswerField } from './AnswerField';
 import { AnswerKeypad } from './AnswerKeypad';
 
-/** Names the selected option, because the options can be scrolled out of view. */
-function SelectionHint({ optionIndex }: { optionIndex: number }): ReactElement {
-  return (
-    <Text
-      variant="caption"
-      color="secondaryText"
-      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
-      isCentered
-    >
-      {optionIndex === -1
-        ? 'Pick an option under the program'
-        : `You picked option ${getOptionLetter(optionIndex)}`}
-    </Text>
-  );
+/** Names the selection and the option count, because the options can be scrolled out of view. */
+function describeSelection(options: readonly string[], given: string): string {
+  const optionIndex = options.indexOf(given);
+  return optionIndex === -1
+    ? `Pick one of the ${options.length} options under the program`
+    : `You picked ${getOptionLetter(optionIndex)}, out of ${options.length} options`;
 }
 
 interface AnswerEntryProps {
@@ -48,7 +39,7 @@ export function AnswerEntry({ task, value, onChange, onSubmit }: AnswerEntryProp
   );
   return (
     <Column gap="sm">
-      {task?.options && <SelectionHint optionIndex={task.options.indexOf(value)} />}
+      {task?.options && <FooterHint>{describeSelection(task.options, value)}</FooterHint>}
       {isTyped && (
         <AnswerField
           key={task.id}

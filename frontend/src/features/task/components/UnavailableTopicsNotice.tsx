@@ -1,7 +1,6 @@
 import type { TopicId } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
-import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import { Notice } from '../../../components/ui';
 import { formatTopics } from '../../../formatting/formatTopics';
 import { describeErrorCode } from '../../session/describeError';
@@ -23,7 +22,7 @@ export function UnavailableTopicsNotice({
     return (
       <Notice
         {...describeErrorCode('NO_MATCHING_TEMPLATE')}
-        maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
+        message={`You picked ${formatTopics(unavailableTopics)}. Add another topic or language.`}
       />
     );
   }
@@ -33,7 +32,6 @@ export function UnavailableTopicsNotice({
       icon="info"
       title={`No Pascal tasks yet for ${formatTopics(unavailableTopics)}`}
       message="The tasks will come from your other topics."
-      maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE}
     />
   );
 }
