@@ -1,3 +1,5 @@
+import { getScoreBand } from './scoreBands';
+
 const SHARED_COLORS = {
   brand: '#3B57E3',
   brandEnd: '#6650C4',
@@ -92,11 +94,9 @@ export const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-/** Returns the colour of a bar or ring for a `percent` from 0 to 100, as displayed. */
+const SCORE_COLORS = { low: 'scoreLow', medium: 'scoreMedium', high: 'scoreHigh' } as const;
+
+/** Returns the colour of a bar or ring for a `percent` from 0 to 100. */
 export function getScoreColor(percent: number): ColorName {
-  const displayedPercent = Math.round(percent);
-  if (displayedPercent < 50) {
-    return 'scoreLow';
-  }
-  return displayedPercent < 75 ? 'scoreMedium' : 'scoreHigh';
+  return SCORE_COLORS[getScoreBand(percent)];
 }

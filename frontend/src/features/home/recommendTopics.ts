@@ -7,11 +7,11 @@ import {
   type TopicId,
 } from '@dry-run/engine';
 
+import { getScoreBand } from '../../../constants/scoreBands';
 import { getTopicScore } from '../rating/topicScore';
 
 const RECOMMENDATION_COUNT = 3;
-const MIN_MEDIUM_SCORE = 50;
-const MIN_STRONG_SCORE = 75;
+const DIFFICULTY_BY_BAND = { low: 1, medium: 2, high: 3 } as const;
 
 interface Recommendation {
   topic: TopicId;
@@ -20,10 +20,7 @@ interface Recommendation {
 }
 
 function chooseDifficulty(score: number | null): Difficulty {
-  if (score === null || score < MIN_MEDIUM_SCORE) {
-    return 1;
-  }
-  return score < MIN_STRONG_SCORE ? 2 : 3;
+  return DIFFICULTY_BY_BAND[getScoreBand(score ?? 0)];
 }
 
 function hasTemplates({ topic, difficulty }: Recommendation, langs: readonly Lang[]): boolean {
@@ -47,7 +44,7 @@ export function recommendTopics(
     .filter(({ score }) => score !== null)
     .sort((left, right) => Number(left.score) - Number(right.score));
   const weakTopics = ratedTopics
-    .filter(({ score }) => Number(score) < MIN_STRONG_SCORE)
+    .filter(({ score }) => getScoreBand(Number(score)) !== 'high')
     .slice(0, RECOMMENDATION_COUNT - 1);
   return [...weakTopics, ...unratedTopics, ...ratedTopics.slice(weakTopics.length)].slice(
     0,

@@ -2,19 +2,16 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../../constants/layout';
+import { getScoreBand } from '../../../../constants/scoreBands';
 import { TEXT_VARIANTS } from '../../../../constants/typography';
 import { Card, Column, Fact, ProgressRing, Text } from '../../../components/ui';
 import { formatDuration } from '../../../formatting/formatDuration';
 import { StagedEntrance } from './StagedEntrance';
 
+const HEADLINES = { low: 'Keep at it', medium: 'Getting there', high: 'Well traced' };
+
 function getHeadline(percent: number): string {
-  if (percent === 100) {
-    return 'Flawless run';
-  }
-  if (percent >= 75) {
-    return 'Well traced';
-  }
-  return percent >= 50 ? 'Getting there' : 'Keep at it';
+  return percent === 100 ? 'Flawless run' : HEADLINES[getScoreBand(percent)];
 }
 
 interface ScoreCardProps extends PropsWithChildren {

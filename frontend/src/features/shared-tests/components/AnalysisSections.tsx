@@ -8,8 +8,8 @@ import { TOPIC_NAMES } from '@dry-run/engine';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getScoreColor } from '../../../../constants/colors';
 import { SPACING } from '../../../../constants/layout';
+import { getScoreBand } from '../../../../constants/scoreBands';
 import {
   Card,
   Column,
@@ -28,6 +28,8 @@ import { formatCount } from '../../../formatting/formatCount';
 import { TopicScoreRow } from '../../rating/components/TopicScoreRow';
 import { describeCommonMisconception, formatPercent } from '../resultText';
 import { TaskChart } from './TaskChart';
+
+const TONE_BY_BAND = { low: 'warning', medium: 'accent', high: 'correct' } as const;
 
 interface ResultsProps {
   results: TestResults;
@@ -87,7 +89,7 @@ function TaskRow({ results, task }: ResultsProps & { task: TaskSummary }): React
   const { taskId, taskNumber, topic, correctCount, correctPercent } = task;
   const share = `${correctCount} of ${results.submissions.length} correct`;
   const misconception = describeCommonMisconception(task);
-  const tone = getScoreColor(correctPercent) === 'scoreLow' ? 'warning' : 'accent';
+  const tone = TONE_BY_BAND[getScoreBand(correctPercent)];
   return (
     <ListRow
       aria-label={`Task ${taskNumber}, ${TOPIC_NAMES[topic]}, ${share}. ${misconception ?? ''}`}
