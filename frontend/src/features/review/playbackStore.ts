@@ -7,17 +7,18 @@ interface ResolvedPosition extends TracePosition {
   run: TraceRun;
   step: TraceStep;
   isAtEnd: boolean;
-  hasNextRun: boolean;
+  /** Null in the last run. */
+  nextRunIndex: number | null;
 }
 
 export interface PlaybackState extends ResolvedPosition {
   isPlaying: boolean;
-  /** How many times the user has sought, played or paused. */
+  /** Counts every seek, play and pause, but not the steps that playback takes itself. */
   actionCount: number;
   /** Pauses at `position`. Without `runIndex`, it stays in the current run. */
   seekTo: (position: { runIndex?: number; stepIndex: number }) => void;
   /** Pauses `stepCount` steps further on, within the current run. */
-  seekBy: (stepCount: number) => void;
+  skipSteps: (stepCount: number) => void;
   /** At the last step, plays from the first. */
   togglePlayback: () => void;
   pausePlayback: () => void;
@@ -41,13 +42,14 @@ function resolvePosition(
     throw new RangeError(`trace has no step at runIndex ${runIndex}, stepIndex ${stepIndex}`);
   }
   const isAtEnd = stepIndex === run.steps.length - 1;
-  return { runIndex, stepIndex, run, step, isAtEnd, hasNextRun: runIndex < runs.length - 1 };
+  const nextRunIndex = runIndex < runs.length - 1 ? runIndex + 1 : null;
+  return { runIndex, stepIndex, run, step, isAtEnd, nextRunIndex };
 }
 
 export function createPlaybackStore(trace: Trace): PlaybackStore {
   const runs = trace.runs.map(appendExitStep);
   return createStore<PlaybackState>((set, get) => {
-    function applyUserAction(position: TracePosition, isPlaying: boolean): void {
+    function applyAction(position: TracePosition, isPlaying: boolean): void {
       set({ ...resolvePosition(runs, position), isPlaying, actionCount: get().actionCount + 1 });
     }
 
@@ -56,16 +58,16 @@ export function createPlaybackStore(trace: Trace): PlaybackStore {
       isPlaying: false,
       actionCount: 0,
       seekTo: ({ runIndex = get().runIndex, stepIndex }) =>
-        applyUserAction({ runIndex, stepIndex }, false),
-      seekBy: stepCount => {
+        applyAction({ runIndex, stepIndex }, false),
+      skipSteps: stepCount => {
         const { run, stepIndex, seekTo } = get();
         seekTo({ stepIndex: Math.min(Math.max(stepIndex + stepCount, 0), run.steps.length - 1) });
       },
       togglePlayback: () => {
         const { runIndex, stepIndex, isAtEnd, isPlaying } = get();
-        applyUserAction({ runIndex, stepIndex: isAtEnd ? 0 : stepIndex }, !isPlaying);
+        applyAction({ runIndex, stepIndex: isAtEnd ? 0 : stepIndex }, !isPlaying);
       },
-      pausePlayback: () => applyUserAction(get(), false),
+      pausePlayback: () => applyAction(get(), false),
       advancePlayback: () => {
         const { runIndex, stepIndex, isAtEnd } = get();
         const nextIndex = isAtEnd ? stepIndex : stepIndex + 1;

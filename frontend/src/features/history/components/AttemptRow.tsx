@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@dry-run/domain';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -51,7 +52,7 @@ export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement
   const correctCount = attempt.state === 'in_progress' ? null : attempt.correctCount;
   const facts = [
     correctCount === null ? formatCount(taskCount, 'task') : `${correctCount} of ${taskCount}`,
-    formatRoundedDuration(attempt.durationMs / 1000),
+    formatRoundedDuration(attempt.durationMs / SECOND_MS),
     format(attempt.startedAt, 'HH:mm'),
   ];
 

@@ -29,7 +29,7 @@ export function useCheckAnswer(
 
   async function saveAnswer(given: string): Promise<Verdict> {
     const correct = isAnswerCorrect(task, given);
-    const diagnosis = correct ? null : diagnoseAnswer(task, given);
+    const diagnosis = diagnoseAnswer(task, given);
     await database.runTransaction(async transaction => {
       await recordPracticeAnswer(transaction, attempt, {
         id: randomUUID(),

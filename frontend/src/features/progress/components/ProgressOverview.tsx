@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@dry-run/domain';
 import { describeMisconception } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
@@ -15,7 +16,7 @@ function WeekSummary({ taskCount, correctCount, durationMs }: WeekTotals): React
       <Row gap="sm">
         <StatTile value={String(taskCount)} label={taskCount === 1 ? 'task' : 'tasks'} />
         <StatTile value={accuracy} label="correct" />
-        <StatTile value={formatRoundedDuration(durationMs / 1000)} label="spent" />
+        <StatTile value={formatRoundedDuration(durationMs / SECOND_MS)} label="spent" />
       </Row>
     </>
   );

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@dry-run/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useState, type ReactElement } from 'react';
 
@@ -37,7 +38,7 @@ function ResultContent({ result }: { result: AttemptResult | null }): ReactEleme
       <ScoreCard
         correctCount={correctCount ?? 0}
         taskCount={taskCount}
-        durationSec={durationMs / 1000}
+        durationSec={durationMs / SECOND_MS}
       >
         {hasEndedToday ? (
           <StreakBadge />

@@ -26,14 +26,14 @@ function PlaybackButtons(): ReactElement {
   const isPlaying = usePlayback(state => state.isPlaying);
   const isAtStart = usePlayback(state => state.stepIndex === 0);
   const isAtEnd = usePlayback(state => state.isAtEnd);
-  const nextRunIndex = usePlayback(state => (state.hasNextRun ? state.runIndex + 1 : null));
+  const nextRunIndex = usePlayback(state => state.nextRunIndex);
   const seekTo = usePlayback(state => state.seekTo);
-  const seekBy = usePlayback(state => state.seekBy);
+  const skipSteps = usePlayback(state => state.skipSteps);
   const togglePlayback = usePlayback(state => state.togglePlayback);
 
-  function moveBy(stepCount: number): void {
+  function pressStepButton(stepCount: number): void {
     void selectionAsync();
-    seekBy(stepCount);
+    skipSteps(stepCount);
   }
 
   function getForwardAction(): ComponentProps<typeof Button> {
@@ -44,7 +44,7 @@ function PlaybackButtons(): ReactElement {
       label: isAtEnd ? 'End' : 'Step',
       trailingIcon: isAtEnd ? 'check' : 'chevron-right',
       isDisabled: isAtEnd,
-      onPress: () => moveBy(1),
+      onPress: () => pressStepButton(1),
     };
   }
 
@@ -55,7 +55,7 @@ function PlaybackButtons(): ReactElement {
         variant="secondary"
         leadingIcon="chevron-left"
         isDisabled={isAtStart}
-        onPress={() => moveBy(-1)}
+        onPress={() => pressStepButton(-1)}
         style={styles.stepButton}
       />
       <IconButton
