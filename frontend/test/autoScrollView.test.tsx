@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { AutoScrollView } from '../src/components/AutoScrollView';
 import { OverflowCue } from '../src/components/OverflowCue';
+import { Icon } from '../src/components/ui';
 
 const VIEWPORT_WIDTH = 300;
 
@@ -23,4 +24,12 @@ it.each([
   await fireEventAsync.scroll(content, { nativeEvent: { contentOffset: { x: offset } } });
 
   expect(screen.UNSAFE_queryAllByType(OverflowCue)).toHaveLength(expectedCueCount);
+});
+
+it('repeats the chevron down the edge of tall content', async () => {
+  await renderAsync(<OverflowCue axis="x" color="listing" />);
+
+  await fireEventAsync(screen.root, 'layout', { nativeEvent: { layout: { height: 480 } } });
+
+  expect(screen.UNSAFE_getAllByType(Icon)).toHaveLength(3);
 });

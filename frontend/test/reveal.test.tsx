@@ -20,7 +20,7 @@ async function submitWithoutShuffle() {
   const classroom = await startTest({ shuffle: false });
   await answerCorrectly(classroom.tasks[0]);
   await submitTest();
-  await screen.findByText('Answers appear when the test closes');
+  await screen.findByText('Correct answers appear when the test closes');
   return classroom;
 }
 

@@ -2,15 +2,17 @@ import { render, screen } from '@testing-library/react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { FIXED_BAR_FONT_SCALE } from '../constants/typography';
+import { Notice } from '../src/components/ui/Notice';
 import { ScreenFooter } from '../src/components/ui/ScreenFooter';
 
-function renderFooter(keyboardHeight: number) {
+function renderFooter(keyboardHeight: number, children?) {
   jest
     .mocked(useReanimatedKeyboardAnimation)
     .mockReturnValue({ height: { get: () => -keyboardHeight } });
   render(
     <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
-      <ScreenFooter />
+      <ScreenFooter>{children}</ScreenFooter>
     </SafeAreaInsetsContext>
   );
 }
@@ -25,4 +27,10 @@ it('does not move for a keyboard of zero height', () => {
   renderFooter(0);
 
   expect(screen.root).toHaveStyle({ transform: [{ translateY: 0 }] });
+});
+
+it('limits the text size of a notice', () => {
+  renderFooter(0, <Notice title="Not saved" />);
+
+  expect(screen.getByText('Not saved')).toHaveProp('maxFontSizeMultiplier', FIXED_BAR_FONT_SCALE);
 });

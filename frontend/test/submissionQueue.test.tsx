@@ -118,7 +118,7 @@ describe('a queued submission', () => {
 describe('a rejected submission', () => {
   async function reconnectAfterClosing() {
     const { device, closeTest } = await finishTestOffline();
-    await pressButton('Done');
+    await pressButton('Leave');
     await closeTest();
     await device.networkStatus.setConnected(true);
   }
@@ -157,6 +157,19 @@ describe('a rejected submission', () => {
 
     expect(await screen.findByLabelText('Score: 1 of 5')).toBeOnTheScreen();
     expect(screen.getByText('Answers that did not count')).toBeVisible();
+  });
+
+  it('says that every answer counts when all were saved before closing', async () => {
+    const { device, tasks, closeTest } = await startTest();
+    await answerCorrectly(tasks[0]);
+    await advanceTime({ seconds: 2 });
+    await device.networkStatus.setConnected(false);
+    await submitTest();
+
+    await closeTest();
+    await device.networkStatus.setConnected(true);
+
+    expect(await screen.findByText(/^All the answers you gave were saved/)).toBeVisible();
   });
 
   it('shows what counted when another phone submitted first', async () => {

@@ -90,7 +90,7 @@ test('rejected test', async ({ backend, device, page }) => {
   await submitTest(page);
   await captureWhenVisible(page, /^Waiting to send/, 'participation-waiting');
 
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Leave').click();
   await openTab(page, 'History');
   await captureScreen(page, 'history-waiting-test');
 

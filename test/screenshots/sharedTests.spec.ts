@@ -38,7 +38,7 @@ test.describe('the sample class', () => {
     await page.getByRole('radio', { name: 'Share' }).click();
     await captureWhenVisible(page, 'Join code', 'teacher-share');
     await getButton(page, /^Show full screen/).click();
-    await captureWhenVisible(page, '4 working · 24 submitted', 'teacher-projector');
+    await captureWhenVisible(page, '24 submitted · 4 working', 'teacher-projector');
     await page.setViewportSize({ width: 844, height: 390 });
     await page.screenshot({ path: 'screenshots/teacher-projector/landscape.png' });
     await getButton(page, 'Exit full screen').click();

@@ -13,7 +13,7 @@ const TERMS = [
   },
   {
     icon: 'slash',
-    title: 'Do not publish them',
+    title: 'Do not post them online',
     detail: 'Publishing tasks on the internet or on educational sites is forbidden.',
   },
   {

@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   title: string;
   titleColor?: ColorName;
+  maxTitleLineCount?: number;
   /** Follows the title, and wraps below it when there is no room. */
   badge?: ReactNode;
   /** Ends the title's line. */
@@ -26,6 +27,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount,
   badge,
   value,
   subtitle,
@@ -41,7 +43,12 @@ export function ListRow({
       <Column isFlexible>
         <Row gap="sm">
           <Row canWrap isFlexible style={styles.titleLine}>
-            <Text variant="heading" color={titleColor} style={styles.title}>
+            <Text
+              variant="heading"
+              color={titleColor}
+              numberOfLines={maxTitleLineCount}
+              style={styles.title}
+            >
               {title}
             </Text>
             {badge && <View style={styles.badge}>{badge}</View>}

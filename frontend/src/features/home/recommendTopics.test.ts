@@ -27,6 +27,12 @@ it('prefers unrated topics to strong ones', () => {
   expect(recommendTopics(ratings, ['py']).map(({ score }) => score)).toEqual([null, null, null]);
 });
 
+it('treats a score that is displayed as 75 as strong', () => {
+  const ratings = createRatings({ math: 74.6 });
+
+  expect(recommendTopics(ratings, ['py']).map(({ topic }) => topic)).not.toContain('math');
+});
+
 it('raises the difficulty with the score', () => {
   const perfectScores = Object.fromEntries(TOPIC_IDS.map(topic => [topic, 100]));
   const ratings = createRatings({ ...perfectScores, math: 49, variables: 50, conditions: 75 });

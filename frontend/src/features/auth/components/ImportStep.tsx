@@ -33,7 +33,7 @@ export function ImportStep({ email, onDone }: ImportStepProps): ReactElement {
         <EmptyState
           icon="upload-cloud"
           title="Add this phone’s practice?"
-          message="It will count toward your rating, unless you have reset your progress since. If it is someone else’s, keep it separate: it comes back when you sign out."
+          message="Practice done while signed out can count toward your account’s rating, unless you have reset your progress since then. Not yours? Keep it separate, and it returns when you sign out."
         />
         {progressImport.isError && <StorageErrorNotice title="The practice was not added" />}
       </ScreenBody>

@@ -66,6 +66,7 @@ export function AttemptRow({ attempt, onDelete }: AttemptRowProps): ReactElement
             <ScoreRing percent={correctCount === null ? null : (100 * correctCount) / taskCount} />
           }
           title={formatAttemptTitle(attempt)}
+          maxTitleLineCount={2}
           subtitle={
             <Row canWrap style={styles.details}>
               <Text variant="caption" color="secondaryText">

@@ -31,7 +31,7 @@ export function GivenAnswerSection({
           onDismiss={() => setOpenAnswer(null)}
         >
           <Column gap="md" style={styles.task}>
-            <TaskStatement task={openAnswer.task} />
+            <TaskStatement task={openAnswer.task} isCompact />
             <Card color="fill">
               <GivenAnswerText given={openAnswer.given} variant="body" />
             </Card>

@@ -3,18 +3,23 @@ import type { ReactElement } from 'react';
 import { Notice, Skeleton } from '../../../components/ui';
 import { RequestErrorNotice } from '../../session/components/RequestError';
 import { describeErrorCode } from '../../session/describeError';
+import { listUncountedAnswers } from '../givenAnswers';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import type { ParticipationProps, StoredParticipation } from '../storedParticipation';
 
-function describeCountedWork({ rejectionCode, submission }: StoredParticipation): string {
+function describeCountedWork(participation: StoredParticipation): string {
+  const { rejectionCode, submission } = participation;
   if (rejectionCode === 'ALREADY_SUBMITTED') {
     return 'It was sent from another device first, and that submission is the one that counts.';
   }
   if (rejectionCode === 'TEST_NOT_FOUND') {
     return 'Your teacher deleted it before your submission arrived.';
   }
-  return submission === null
-    ? 'None of your answers arrived before it closed, so your teacher sees it as not submitted.'
+  if (submission === null) {
+    return 'None of your answers arrived before it closed, so your teacher sees it as not submitted.';
+  }
+  return listUncountedAnswers(participation).length === 0
+    ? 'All the answers you gave were saved before it closed, and they count.'
     : 'It closed before your submission arrived. Your score counts the answers saved until then.';
 }
 
@@ -42,8 +47,8 @@ export function RevealNotice({ participation }: ParticipationProps): ReactElemen
           <Notice
             tone="accent"
             icon="eye-off"
-            title="Answers appear when the test closes"
-            message="The whole class has the same tasks. This test counts toward your rating from then on."
+            title="Correct answers appear when the test closes"
+            message="The whole class has the same tasks. Your rating updates once the test closes."
             action={
               error
                 ? undefined

@@ -59,6 +59,10 @@ export function SubmissionOutcome({ participation }: ParticipationProps): ReactE
         )}
         <RejectionNotice participation={participation} />
         {submission && <RevealNotice participation={participation} />}
+        <GivenAnswerSection
+          title="Answers that did not count"
+          answers={listUncountedAnswers(participation)}
+        />
         {revealState === 'revealed' ? (
           <QueryContent
             query={resultQuery}
@@ -70,10 +74,6 @@ export function SubmissionOutcome({ participation }: ParticipationProps): ReactE
         ) : (
           <GivenAnswerSection title="Your answers" answers={listCountedAnswers(participation)} />
         )}
-        <GivenAnswerSection
-          title="Answers that did not count"
-          answers={listUncountedAnswers(participation)}
-        />
       </ScreenBody>
       <ResultFooter answers={resultQuery.data?.answers ?? []} />
     </>

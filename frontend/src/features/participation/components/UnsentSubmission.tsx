@@ -75,7 +75,7 @@ export function UnsentSubmission({ participation }: ParticipationProps): ReactEl
       <ScreenFooter>
         <DoubleTapGuard>
           <ButtonRow>
-            <Button label="Done" variant="secondary" onPress={navigateBack} />
+            <Button label="Leave" variant="secondary" onPress={navigateBack} />
             {isSignedIn ? (
               <Button label="Send now" isLoading={isSyncing} onPress={requestSync} />
             ) : (

@@ -18,7 +18,7 @@ export function RatingTrendCard({ startsAt, scores }: RatingTrend): ReactElement
         <ListRow
           leading={<IconTile icon="trending-up" />}
           title="No rating yet"
-          subtitle={`Its chart starts once a topic has ${MIN_RATED_ANSWER_COUNT} answers`}
+          subtitle={`Answer ${MIN_RATED_ANSWER_COUNT} tasks in a topic to get one`}
         />
       </ListGroup>
     );

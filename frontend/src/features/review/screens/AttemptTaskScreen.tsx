@@ -27,7 +27,7 @@ export function AttemptTaskScreen(taskKey: AttemptTaskKey): ReactElement {
             <EmptyState
               icon="eye-off"
               title="Nothing to step through"
-              message="A task opens here once its answer has been marked. This one has not been, or its attempt was deleted."
+              message="This task has not been marked yet, or its attempt was deleted."
               action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
             />
           )}

@@ -9,7 +9,7 @@ export function PrimerNotFoundScreen(): ReactElement {
       headerTitle="Primer"
       icon="book-open"
       title="There is no such primer"
-      message="The link may be mistyped. Every topic under Practice has one."
+      message="The link may be mistyped. Tap a topic’s icon under Practice to open its primer."
       action={{ label: 'See the topics', onPress: () => router.dismissTo('/practice') }}
     />
   );

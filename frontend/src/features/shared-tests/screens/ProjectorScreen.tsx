@@ -29,7 +29,7 @@ function AttendanceBadge({ test }: { test: Test }): ReactElement {
     const { title, icon } = describeError(error);
     return <Badge label={title} leadingIcon={icon} tone="onBrand" isLarge />;
   }
-  const label = `${test.workingCount} working · ${test.submittedCount} submitted`;
+  const label = `${test.submittedCount} submitted · ${test.workingCount} working`;
   return <Badge label={label} leadingIcon="users" tone="onBrand" isLarge />;
 }
 

@@ -11,6 +11,7 @@ import {
   ScreenBody,
   ScreenFooter,
   ScreenHeader,
+  SectionHeader,
 } from '../../../components/ui';
 import { RequestErrorNotice } from '../../session/components/RequestError';
 import { ClosingChoice } from '../components/ClosingChoice';
@@ -24,12 +25,13 @@ export function PublishScreen({ test }: { test: Test }): ReactElement {
     <Screen>
       <ScreenHeader title="Publish test" leading={<BackButton />} />
       <ScreenBody>
-        <TestSummaryCard test={test} heading={test.title} />
         <ClosingChoice
           timeLimitMin={test.timeLimitMin}
           openUntil={openUntil}
           onChange={setOpenUntil}
         />
+        <SectionHeader title="What students get" />
+        <TestSummaryCard test={test} heading={test.title} />
         <Fact icon="lock" label="After publishing, you can change only the title and the date." />
       </ScreenBody>
       <ScreenFooter>

@@ -62,6 +62,12 @@ export function SubmissionScreen({ test, submissionId }: SubmissionScreenProps):
               <RemarkBadges remarks={listSubmissionRemarks(submission)} />
             </ScoreCard>
             <SectionHeader title="Answers" />
+            {test.shuffle && (
+              <Fact
+                icon="shuffle"
+                label="Tasks are numbered as this student saw them, not as in the charts."
+              />
+            )}
             <ListGroup>
               {submission.answers.map(answer => (
                 <AnswerRow
@@ -72,12 +78,6 @@ export function SubmissionScreen({ test, submissionId }: SubmissionScreenProps):
                 />
               ))}
             </ListGroup>
-            {test.shuffle && (
-              <Fact
-                icon="shuffle"
-                label="Tasks are numbered as this student saw them, not as in the charts."
-              />
-            )}
           </ScreenBody>
         )}
       </RemoteContent>

@@ -10,7 +10,7 @@ import { InputTableCard } from './InputTableCard';
 interface TaskStatementProps {
   /** A task without `runnableSource`, as in a running test, has no Copy button. */
   task: StudentTask & { runnableSource?: string };
-  /** Shrinks the question and moves the badges down, so that more of the listing is in view. */
+  /** Shrinks the question and omits the badges, so that more of the listing is in view. */
   isCompact?: boolean;
 }
 
@@ -18,16 +18,15 @@ interface TaskStatementProps {
 export function TaskStatement({ task, isCompact = false }: TaskStatementProps): ReactElement {
   const fontSize = usePreference('fontSize');
   const { prompt, answerHint, inputTable } = parseQuestion(task.question);
-  const badges = (
-    <Row gap="sm" canWrap>
-      <Badge label={TOPIC_NAMES[task.topic]} />
-      <Badge label={`Difficulty ${task.difficulty}`} tone="surface" />
-    </Row>
-  );
   return (
     <Column gap={isCompact ? 'sm' : 'md'}>
       <Column gap="sm">
-        {!isCompact && badges}
+        {!isCompact && (
+          <Row gap="sm" canWrap>
+            <Badge label={TOPIC_NAMES[task.topic]} />
+            <Badge label={`Difficulty ${task.difficulty}`} tone="surface" />
+          </Row>
+        )}
         <Column>
           <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {prompt}
@@ -46,7 +45,6 @@ export function TaskStatement({ task, isCompact = false }: TaskStatementProps): 
         fontSize={fontSize}
         runnableSource={task.runnableSource}
       />
-      {isCompact && badges}
     </Column>
   );
 }
