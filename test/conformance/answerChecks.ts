@@ -106,7 +106,7 @@ function createSmallestInputCheck(
 const CHECKS_BY_PROMPT: [RegExp, (task: GeneratedTask, ...groups: string[]) => AnswerCheck][] = [
   [/^What will be printed\?/, createOutputCheck],
   [/^What (?:is|are) the final values? of (.+)\?/, createFinalValuesCheck],
-  [/^What does the (?:array|list) (\w+) hold at the end\?/, createFinalArrayCheck],
+  [/^What are the final values in the (?:array|list) (\w+)\?/, createFinalArrayCheck],
   [
     /^Which values does (\w+) take, in order, including its starting value\?/,
     createValueSequenceCheck,

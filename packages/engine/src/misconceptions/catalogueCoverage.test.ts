@@ -59,6 +59,10 @@ it('diagnoses every misconception answer with a line inside the listing', () => 
   expect(listViolations(hasListedLine)).toEqual([]);
 });
 
+it('never starts a sentence of an explanation with code', () => {
+  expect(listViolations(({ diagnosis }) => !diagnosis?.explanation.includes('. `'))).toEqual([]);
+});
+
 it('fills in every value of an explanation', () => {
   const isComplete = ({ diagnosis }) =>
     !/undefined|null|NaN|\[object|``| [.,] | \.$/.test(diagnosis?.explanation);

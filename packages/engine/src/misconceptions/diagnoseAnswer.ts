@@ -32,10 +32,12 @@ function explainWrongAnswer(instance: TaskInstance, wrongAnswer: WrongAnswer): D
     return null;
   }
   const { statement, premise, correction } = explanation;
+  // Code on both sides of a full stop reads as one expression.
+  const conjunction = correction.startsWith('`') ? 'But ' : '';
   return {
     misconceptionId: misconception.id,
     title: misconception.title,
-    explanation: `${answer} is what you get if ${premise}${describeInput(instance, input)}. ${correction}`,
+    explanation: `${answer} is what you get if ${premise}${describeInput(instance, input)}. ${conjunction}${correction}`,
     line: getStatementLines(instance.listing, statement).first,
   };
 }

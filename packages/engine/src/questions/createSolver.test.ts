@@ -59,7 +59,7 @@ describe('final-value', () => {
   ])('in %s, uses the term %s', (lang, term) => {
     const question = { kind: 'final-value', variables: ['a'] };
     expect(solveQuestion(question, [declareArray('a', [1, 2])], lang).prompt).toBe(
-      `What does the ${term} a hold at the end?`
+      `What are the final values in the ${term} a?`
     );
   });
 

@@ -29,7 +29,7 @@ function describeVariables(
   }
   const order = dimensionCount === 1 ? 'in order' : 'row by row';
   return {
-    prompt: `What does the ${arrayTerm} ${lastName} hold at the end?`,
+    prompt: `What are the final values in the ${arrayTerm} ${lastName}?`,
     answerHint: `Write only its values, ${order}, separated by spaces.`,
   };
 }

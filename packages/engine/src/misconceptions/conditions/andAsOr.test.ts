@@ -15,14 +15,14 @@ it('explains a conjunction', () => {
     printValues('p && q'),
   ];
   expect(listDiagnoses(andAsOr, items)).toEqual([
-    '3: True is what you get if `and` is read as `or` in `p and q`. `and` needs both sides to be true, but `q` is false.',
+    '3: True is what you get if `and` is read as `or` in `p and q`. But `and` needs both sides to be true, but `q` is false.',
   ]);
 });
 
 it('explains a disjunction', () => {
   const items = [declareVariable('x', 5), printValues('x < 2 || x > 4')];
   expect(listDiagnoses(andAsOr, items, 'java')).toEqual([
-    '2: false is what you get if `||` is read as `&&` in `x < 2 || x > 4`. `||` needs only one true side, and `5 > 4` is true.',
+    '2: false is what you get if `||` is read as `&&` in `x < 2 || x > 4`. But `||` needs only one true side, and `5 > 4` is true.',
   ]);
 });
 

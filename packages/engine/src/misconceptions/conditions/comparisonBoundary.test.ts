@@ -6,14 +6,14 @@ import { comparisonBoundary } from './comparisonBoundary';
 it('explains a strict comparison', () => {
   const items = [printValues('3 < 3')];
   expect(listDiagnoses(comparisonBoundary, items)).toEqual([
-    '1: True is what you get if `3 < 3` is read as `3 <= 3`. `<` does not accept equal values, so `3 < 3` is false.',
+    '1: True is what you get if `3 < 3` is read as `3 <= 3`. But `<` does not accept equal values, so `3 < 3` is false.',
   ]);
 });
 
 it('explains an inclusive comparison', () => {
   const items = [declareVariable('x', 3), printValues('x >= 3')];
   expect(listDiagnoses(comparisonBoundary, items)).toEqual([
-    '2: False is what you get if `x >= 3` is read as `x > 3`. `>=` also accepts equal values, so `3 >= 3` is true.',
+    '2: False is what you get if `x >= 3` is read as `x > 3`. But `>=` also accepts equal values, so `3 >= 3` is true.',
   ]);
 });
 

@@ -6,7 +6,7 @@ import { elseAlwaysRuns } from './elseAlwaysRuns';
 it('explains the else of a true if', () => {
   const items = [createBranch('5 > 3', [printValues('"A"')], [printValues('"B"')])];
   expect(listDiagnoses(elseAlwaysRuns, items)).toEqual([
-    '1: A B is what you get if the `else` part always runs. `5 > 3` is true, so the `else` part below it is skipped.',
+    '1: A B is what you get if the `else` part always runs. But `5 > 3` is true, so the `else` part below it is skipped.',
   ]);
 });
 

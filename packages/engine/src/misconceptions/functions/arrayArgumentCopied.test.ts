@@ -5,7 +5,7 @@ import { arrayArgumentCopied } from './arrayArgumentCopied';
 
 it('explains a shared array', () => {
   expect(listDiagnoses(arrayArgumentCopied, buildArrayUpdate('b'))).toEqual([
-    '2: 1 is what you get if `f` works on a copy of the list `a`. `b` is just another name for `a`, so storing 9 in `b` changes `a`.',
+    '2: 1 is what you get if `f` works on a copy of the list `a`. But `b` is just another name for `a`, so storing 9 in `b` changes `a`.',
   ]);
 });
 

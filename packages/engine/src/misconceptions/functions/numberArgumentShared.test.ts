@@ -19,7 +19,7 @@ it('explains a variable argument', () => {
     printValues('x'),
   ];
   expect(listDiagnoses(numberArgumentShared, items)).toEqual([
-    '5: 2 is what you get if changing `n` inside `f` also changes `x` outside it. `f` gets only a copy of the number, so the call leaves `x` at 1.',
+    '5: 2 is what you get if changing `n` inside `f` also changes `x` outside it. But `f` gets only a copy of the number, so the call leaves `x` at 1.',
   ]);
 });
 

@@ -23,7 +23,7 @@ it.each([
   ['pas', 4, '`2 to 5` stops before 6.'],
 ])('explains a for loop in %s', (lang, line, correction) => {
   expect(listDiagnoses(loopExtraIteration, SUM, lang)).toEqual([
-    `${line}: 40 is what you get if the loop also runs for \`i = 6\`. ${correction}`,
+    `${line}: 40 is what you get if the loop also runs for \`i = 6\`. But ${correction}`,
   ]);
 });
 
@@ -34,7 +34,7 @@ it('explains a while loop', () => {
     printValues('x'),
   ];
   expect(listDiagnoses(loopExtraIteration, items)).toEqual([
-    '2: 16 is what you get if the loop runs once more after `x < 8` turns false. `8 < 8` is false, so the loop ends there.',
+    '2: 16 is what you get if the loop runs once more after `x < 8` turns false. But `8 < 8` is false, so the loop ends there.',
   ]);
 });
 

@@ -9,7 +9,7 @@ function buildAddition(addend) {
 
 it('explains +=', () => {
   expect(listDiagnoses(compoundAsPlainAssignment, buildAddition(3))).toEqual([
-    '2: 3 is what you get if `s += 3` is read as `s = 3`. `+=` adds to the old value: `10 + 3` is 13.',
+    '2: 3 is what you get if `s += 3` is read as `s = 3`. But `+=` adds to the old value: `10 + 3` is 13.',
   ]);
 });
 

@@ -11,7 +11,7 @@ it('explains an operand that changes later', () => {
     printValues('b'),
   ];
   expect(listDiagnoses(variableKeepsFormula, items)).toEqual([
-    '2: 6 is what you get if `b` is updated whenever `a + 1` changes. `b = a + 1` stores only the value 2, so changing `a` later does not change `b`.',
+    '2: 6 is what you get if `b` is updated whenever `a + 1` changes. But `b = a + 1` stores only the value 2, so changing `a` later does not change `b`.',
   ]);
 });
 
