@@ -45,10 +45,10 @@ it('removes the notice on joining again', async () => {
   expect(screen.queryByText(NOTICE_TITLE, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
-it('does not show a dismissed notice after a relaunch', async () => {
+it('does not report a removed row after a relaunch', async () => {
   const { device } = await launchWithCorruptRow();
 
-  await pressButton('Dismiss');
+  await pressButton('Remove');
   await device.launchApp();
 
   expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen();

@@ -137,6 +137,16 @@ describe('after the restore of a dump that predates the account', () => {
     ]);
   });
 
+  it('rejects a queued submission when the test is deleted too', async () => {
+    const classroom = await saveFirstAnswer();
+    await submitWithLostAccount(classroom);
+
+    await classroom.server.api.deleteTest(classroom.teacher.token, classroom.test.id);
+    await advanceTime({ seconds: 12 });
+
+    expect(await screen.findByText('Answers that did not count')).toBeVisible();
+  });
+
   it('starts a shuffled test from its first task, because the variant has changed', async () => {
     const classroom = await startTestWithStore({ shuffle: true });
     await submitWithLostAccount(classroom);

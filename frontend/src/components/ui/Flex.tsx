@@ -20,10 +20,7 @@ export function Column({
   ...viewProps
 }: ColumnProps): ReactElement {
   return (
-    <View
-      {...viewProps}
-      style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]}
-    />
+    <View {...viewProps} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />
   );
 }
 

@@ -99,6 +99,21 @@ async function deliverSubmission(context: SyncContext, queued: StoredParticipati
   }
 }
 
+/** The student may have started again, with other tasks, without this phone seeing the response. */
+async function fetchRestartedParticipation(
+  { apiClient }: SyncContext,
+  key: ParticipationKey
+): Promise<void> {
+  try {
+    await fetchParticipation(apiClient, key);
+  } catch (error) {
+    // The pending steps reject the submission of a deleted test.
+    if (!hasErrorCode(error, 'TEST_NOT_FOUND')) {
+      throw error;
+    }
+  }
+}
+
 async function runPendingSteps(context: SyncContext, key: ParticipationKey): Promise<void> {
   const initial = findParticipation(key);
   if (initial?.status === 'running') {
@@ -124,9 +139,8 @@ export async function syncParticipation(
   key: ParticipationKey
 ): Promise<void> {
   try {
-    // The student may have started again, with other tasks, without this phone seeing the response.
     if (findParticipation(key)?.isMissingOnServer) {
-      await fetchParticipation(context.apiClient, key);
+      await fetchRestartedParticipation(context, key);
     }
     await runPendingSteps(context, key);
   } catch (error) {

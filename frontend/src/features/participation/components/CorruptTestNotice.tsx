@@ -7,7 +7,7 @@ import { formatCount } from '../../../formatting/formatCount';
 import { useOwnerId } from '../../session/sessionStore';
 import { deleteCorruptRows, useCorruptRowCount } from '../participationStore';
 
-/** Reports the current owner's corrupt rows until joining replaces them or Dismiss deletes them. */
+/** Reports the current owner's corrupt rows until joining replaces them or Remove deletes them. */
 export function CorruptTestNotice(): ReactElement | null {
   const ownerId = useOwnerId();
   const rowCount = useCorruptRowCount(ownerId);
@@ -22,7 +22,7 @@ export function CorruptTestNotice(): ReactElement | null {
         message="This phone’s copy is damaged. Enter the test’s code again to get back the answers that were already sent."
       />
       <ButtonRow>
-        <Button label="Dismiss" variant="surface" onPress={deletion.mutate} />
+        <Button label="Remove" variant="surface" onPress={deletion.mutate} />
         <Button label="Join again" onPress={() => router.navigate('/join')} />
       </ButtonRow>
     </>
