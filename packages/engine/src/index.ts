@@ -11,6 +11,7 @@ export {
 } from './generator/taskSets';
 export { isAnswerCorrect } from './grading/answerMatching';
 export {
+  createDiagnoser,
   diagnoseAnswer,
   listMisconceptionAnswers,
   type Diagnosis,

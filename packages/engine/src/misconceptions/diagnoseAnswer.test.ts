@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { generateTask } from '../generator/generateTask';
-import { diagnoseAnswer } from './diagnoseAnswer';
+import { createDiagnoser, diagnoseAnswer } from './diagnoseAnswer';
 import { describeMisconception } from './registry';
 
 const task = Array.from({ length: 100 }, (_, seed) =>
@@ -20,6 +20,14 @@ it.each(['-4', '99', ''])('gives no diagnosis for "%s"', given => {
 
 it('gives no diagnosis for a task whose listing is outdated', () => {
   expect(diagnoseAnswer({ ...task, code: 'print(1)' }, '-3')).toBeNull();
+});
+
+it('gives the same diagnoses when the misreadings were run in advance', () => {
+  const answers = ['-3', '-3.5', '-4', '99', '', '-3'];
+
+  expect(answers.map(createDiagnoser(task))).toEqual(
+    answers.map(given => diagnoseAnswer(task, given))
+  );
 });
 
 it('describes the misconception of a diagnosis', () => {

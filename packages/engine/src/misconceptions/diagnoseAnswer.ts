@@ -42,16 +42,18 @@ function explainWrongAnswer(instance: TaskInstance, wrongAnswer: WrongAnswer): D
   };
 }
 
-/** Returns null if `given` is correct or matches no misconception, or if `task` is outdated. */
-export function diagnoseAnswer(task: GeneratedTask, given: string): Diagnosis | null {
-  const instance =
-    given.trim() === '' || isAnswerCorrect(task, given) ? null : restoreInstance(task);
-  if (instance === null) {
-    return null;
-  }
+function isAnswerWrong(task: GeneratedTask, given: string): boolean {
+  return given.trim() !== '' && !isAnswerCorrect(task, given);
+}
+
+function explainFirstMatch(
+  instance: TaskInstance,
+  wrongAnswers: Iterable<WrongAnswer>,
+  given: string
+): Diagnosis | null {
   // A misreading can turn an integer result into a real one.
-  const resultType = task.resultType === 'text' ? 'text' : 'real';
-  for (const wrongAnswer of findWrongAnswers(instance)) {
+  const resultType = instance.solver.resultType === 'text' ? 'text' : 'real';
+  for (const wrongAnswer of wrongAnswers) {
     const isMatch = isAnswerCorrect({ expected: wrongAnswer.answer, resultType }, given);
     const diagnosis = isMatch ? explainWrongAnswer(instance, wrongAnswer) : null;
     if (diagnosis !== null) {
@@ -59,6 +61,22 @@ export function diagnoseAnswer(task: GeneratedTask, given: string): Diagnosis | 
     }
   }
   return null;
+}
+
+/** Returns null if `given` is correct or matches no misconception, or if `task` is outdated. */
+export function diagnoseAnswer(task: GeneratedTask, given: string): Diagnosis | null {
+  const instance = isAnswerWrong(task, given) ? restoreInstance(task) : null;
+  return instance && explainFirstMatch(instance, findWrongAnswers(instance), given);
+}
+
+/** Returns `diagnoseAnswer` for `task`, with every misreading run in advance. */
+export function createDiagnoser(task: GeneratedTask): (given: string) => Diagnosis | null {
+  const instance = restoreInstance(task);
+  const wrongAnswers = instance ? [...findWrongAnswers(instance)] : [];
+  return given =>
+    instance && isAnswerWrong(task, given)
+      ? explainFirstMatch(instance, wrongAnswers, given)
+      : null;
 }
 
 /** Returns the first diagnosis of each distinct pair of a misconception and a wrong answer. */

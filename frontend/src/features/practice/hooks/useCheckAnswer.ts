@@ -1,4 +1,4 @@
-import { diagnoseAnswer, isAnswerCorrect, type GeneratedTask } from '@dry-run/engine';
+import { isAnswerCorrect, type GeneratedTask } from '@dry-run/engine';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -10,6 +10,7 @@ import { invalidateHistory } from '../../rating/historyCache';
 import { recomputeRatings } from '../../rating/ratingQueries';
 import { recordPracticeAnswer } from '../practiceQueries';
 import type { PracticeStore, Verdict } from '../practiceStore';
+import { useDiagnoser } from './useDiagnoser';
 import { useForegroundStopwatch } from './useForegroundStopwatch';
 
 /**
@@ -25,11 +26,12 @@ export function useCheckAnswer(
   const queryClient = useQueryClient();
   const taskIndex = useStore(store, state => state.taskIndex);
   const isLastTask = taskIndex === attempt.taskCount - 1;
+  const diagnoseAnswer = useDiagnoser(task);
   const getElapsedMs = useForegroundStopwatch(taskIndex);
 
   async function saveAnswer(given: string): Promise<Verdict> {
     const correct = isAnswerCorrect(task, given);
-    const diagnosis = diagnoseAnswer(task, given);
+    const diagnosis = diagnoseAnswer(given);
     await database.runTransaction(async transaction => {
       await recordPracticeAnswer(transaction, attempt, {
         id: randomUUID(),
