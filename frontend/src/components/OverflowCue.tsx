@@ -11,6 +11,10 @@ const ZERO_ALPHA = '00';
 /** Any part of a long listing can be off screen, so the chevron repeats down its edge. */
 const CHEVRON_SPACING = 160;
 
+function countChevrons(height: number): number {
+  return Math.max(Math.round(height / CHEVRON_SPACING), 1);
+}
+
 interface OverflowCueProps {
   axis: 'x' | 'y';
   /** The background that the content fades into; a six-digit hexadecimal colour of the theme. */
@@ -27,9 +31,7 @@ export function OverflowCue({ axis, color }: OverflowCueProps): ReactElement {
       locations={[0, 0.8]}
       start={GRADIENT_START}
       end={{ ...GRADIENT_START, [axis]: 1 }}
-      onLayout={event =>
-        setChevronCount(Math.ceil(event.nativeEvent.layout.height / CHEVRON_SPACING))
-      }
+      onLayout={event => setChevronCount(countChevrons(event.nativeEvent.layout.height))}
       style={[styles.cue, styles[axis]]}
     >
       {Array.from({ length: chevronCount }, (_item, index) => (

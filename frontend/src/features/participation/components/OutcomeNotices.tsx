@@ -48,7 +48,7 @@ export function RevealNotice({ participation }: ParticipationProps): ReactElemen
             tone="accent"
             icon="eye-off"
             title="Correct answers appear when the test closes"
-            message="The whole class has the same tasks. Your rating updates once the test closes."
+            message="The whole class has the same tasks. Your rating waits for those answers too."
             action={
               error
                 ? undefined
