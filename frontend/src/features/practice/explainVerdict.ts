@@ -19,5 +19,8 @@ export function explainVerdict(
   if (isAnswerCorrect(task, given.replace(PUNCTUATION, ' '))) {
     return 'Only the punctuation differs. Write the values alone, with spaces between them.';
   }
+  if (isAnswerCorrect({ ...task, expected: task.expected.toLowerCase() }, given.toLowerCase())) {
+    return 'Only the capital letters differ. Write each word exactly as it is printed.';
+  }
   return diagnosis?.explanation ?? 'Step through the program to see where your answer differs.';
 }
