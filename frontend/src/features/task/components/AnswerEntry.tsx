@@ -13,7 +13,7 @@ import { AnswerKeypad } from './AnswerKeypad';
 function describeSelection(options: readonly string[], given: string): string {
   const optionIndex = options.indexOf(given);
   return optionIndex === -1
-    ? `Pick one of the ${options.length} options under the program`
+    ? `Pick one of ${options.length} options under the code`
     : `You picked ${getOptionLetter(optionIndex)}, out of ${options.length} options`;
 }
 
