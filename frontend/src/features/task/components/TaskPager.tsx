@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
 import { HIDDEN } from '../../../../constants/layout';
 import { Column, ScreenBody, useIsShortWindow } from '../../../components/ui';
+import { TaskBadges } from './TaskBadges';
 import { TaskStatement } from './TaskStatement';
 
 type OptionsRenderer<Task> = (task: Task, taskIndex: number) => ReactNode;
@@ -26,6 +27,7 @@ function TaskPage<Task extends StudentTask>({
       <ScreenBody>
         <TaskStatement task={task} isCompact={isShortWindow} />
         {renderOptions(task, taskIndex)}
+        {isShortWindow && <TaskBadges task={task} />}
       </ScreenBody>
     </Column>
   );

@@ -1,11 +1,12 @@
 import type { StudentTask } from '@dry-run/domain';
-import { parseQuestion, TOPIC_NAMES } from '@dry-run/engine';
+import { parseQuestion } from '@dry-run/engine';
 import type { ReactElement } from 'react';
 
-import { Badge, Column, Row, Text } from '../../../components/ui';
+import { Column, Text } from '../../../components/ui';
 import { usePreference } from '../../preferences/preferencesStore';
 import { CodeListing } from './CodeListing';
 import { InputTableCard } from './InputTableCard';
+import { TaskBadges } from './TaskBadges';
 
 interface TaskStatementProps {
   /** A task without `runnableSource`, as in a running test, has no Copy button. */
@@ -21,12 +22,7 @@ export function TaskStatement({ task, isCompact = false }: TaskStatementProps): 
   return (
     <Column gap={isCompact ? 'sm' : 'md'}>
       <Column gap="sm">
-        {!isCompact && (
-          <Row gap="sm" canWrap>
-            <Badge label={TOPIC_NAMES[task.topic]} />
-            <Badge label={`Difficulty ${task.difficulty}`} tone="surface" />
-          </Row>
-        )}
+        {!isCompact && <TaskBadges task={task} />}
         <Column>
           <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
             {prompt}
