@@ -1,7 +1,7 @@
 import { MAX_TASK_COUNT, MIN_TASK_COUNT } from '@dry-run/domain';
 import { findUnavailableTopics } from '@dry-run/engine';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FIXED_BAR_FONT_SCALE } from '../../../../constants/typography';
 import {
@@ -20,12 +20,9 @@ import { UnavailableTopicsNotice } from '../../task/components/UnavailableTopics
 import { DIFFICULTY_SEGMENTS } from '../../task/difficultySegments';
 import { useStartPractice } from '../hooks/useStartPractice';
 
-const LABEL_WIDTH = 66;
-
 function FieldLabel({ children }: { children: string }): ReactElement {
-  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, FIXED_BAR_FONT_SCALE);
   return (
-    <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} style={{ minWidth }}>
+    <Text variant="label" maxFontSizeMultiplier={FIXED_BAR_FONT_SCALE} style={styles.label}>
       {children}
     </Text>
   );
@@ -90,5 +87,6 @@ export function PracticeOptionsFooter({
 }
 
 const styles = StyleSheet.create({
+  label: { minWidth: 66 },
   start: { flex: 1, paddingHorizontal: 0 },
 });
