@@ -1,3 +1,4 @@
+import { ApiError } from '@dry-run/domain';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '../../dev/fakeApi/createFakeApi';
@@ -65,6 +66,17 @@ it('merges the answers of another device on return to the foreground', async () 
 
 it('uploads a practice after its last answer', async () => {
   const { waitForServerAnswerCount } = await launchSyncedPhone('/task');
+
+  await pressButton('Skip');
+
+  await waitForServerAnswerCount(5);
+});
+
+it('repeats an upload that fails while the phone reports a connection', async () => {
+  const { phone, waitForServerAnswerCount } = await launchSyncedPhone('/task');
+  jest
+    .spyOn(phone.apiClient, 'uploadRating')
+    .mockRejectedValueOnce(new ApiError('NO_CONNECTION', 'The request failed'));
 
   await pressButton('Skip');
 

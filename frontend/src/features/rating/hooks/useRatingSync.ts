@@ -1,4 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hasErrorCode } from '@dry-run/domain';
+import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { useState } from 'react';
 
@@ -8,6 +9,17 @@ import { sessionStore, useOwnerId, useSession } from '../../session/sessionStore
 import { getDeviceId } from '../deviceId';
 import { RATING_SYNC_QUERY_KEY, refetchHistory } from '../historyCache';
 import { applyAccountRating, createRatingUpload } from '../syncRating';
+
+const MAX_RETRY_COUNT = 3;
+
+/** A request can fail just after the reconnect event, and no second event follows. */
+function shouldRetrySync(failureCount: number, error: Error): boolean {
+  return (
+    onlineManager.isOnline() &&
+    hasErrorCode(error, 'NO_CONNECTION', 'TIMEOUT') &&
+    failureCount < MAX_RETRY_COUNT
+  );
+}
 
 /** Syncs on launch, sign-in, reconnect, return to the foreground and `invalidateHistory`. */
 export function useRatingSync(): void {
@@ -37,6 +49,7 @@ export function useRatingSync(): void {
     queryKey: [...RATING_SYNC_QUERY_KEY, ownerId],
     queryFn: () => mutex.runExclusive(syncRating),
     enabled: token !== null,
+    retry: shouldRetrySync,
     // A query without data ignores an invalidation during its first fetch.
     initialData: null,
   });
