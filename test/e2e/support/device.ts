@@ -19,7 +19,8 @@ export async function createDevice(context: BrowserContext, appUrl: string): Pro
       await page.locator('#root').getByText(/./).filter({ visible: true }).first().waitFor();
     },
     async setConnected(isConnected) {
-      await context.unroute(appFilePattern);
+      // Removing the route settles its pending requests, which a handler then fails to fulfil.
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
       if (!isConnected) {
         // On a phone the bundle and its assets are installed, so they load without a connection.
         await context.route(appFilePattern, async route => {
