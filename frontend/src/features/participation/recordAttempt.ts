@@ -48,7 +48,7 @@ function createAnswer(
   const gradedAnswer = submission.answers.find(answer => answer.taskId === task.id);
   const given = gradedAnswer?.given.trim() ?? '';
   const correct = gradedAnswer?.correct ?? false;
-  const diagnosis = correct || given === '' ? null : diagnoseAnswer(task, given);
+  const diagnosis = correct ? null : diagnoseAnswer(task, given);
   const timeSpentMs = Math.min(submission.durationSec * SECOND_MS, MAX_TIME_SPENT_MS);
   return {
     id: createTestAnswerId(submission.testId, task.id),
