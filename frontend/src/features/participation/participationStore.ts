@@ -1,21 +1,14 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useOwnerId } from '../session/sessionStore';
-import {
-  storedParticipationSchema,
-  type ParticipationKey,
-  type StoredParticipation,
-} from './storedParticipation';
-import { restoreTimer } from './testTimer';
-
-const STORAGE_KEY_PREFIX = 'participation/';
+import { deleteRows, filterKeysByOwner, getRowKey, readRows, writeRow } from './participationRows';
+import type { ParticipationKey, StoredParticipation } from './storedParticipation';
 
 interface ParticipationState {
-  /** By async-storage key. Each has its own row, because Android limits a row to 2 MB. */
+  /** By row key. */
   participations: Record<string, StoredParticipation>;
-  /** The async-storage keys of the rows that could not be parsed. */
+  /** The keys of the rows that could not be parsed. */
   corruptRowKeys: string[];
   hasLastWriteFailed: boolean;
 }
@@ -26,40 +19,17 @@ const store = createStore<ParticipationState>(() => ({
   hasLastWriteFailed: false,
 }));
 
-function getStorageKey({ ownerId, testId }: ParticipationKey): string {
-  return `${STORAGE_KEY_PREFIX}${ownerId}/${testId}`;
-}
-
-function filterKeysByOwner(storageKeys: readonly string[], ownerId: string): string[] {
-  return storageKeys.filter(key => key.startsWith(`${STORAGE_KEY_PREFIX}${ownerId}/`));
-}
-
-/** Returns null for a corrupt row, which must block neither the launch nor other submissions. */
-function parseRow(json: string | null): StoredParticipation | null {
-  try {
-    const participation = storedParticipationSchema.parse(JSON.parse(json ?? ''));
-    return { ...participation, timer: restoreTimer(participation.timer) };
-  } catch {
-    return null;
-  }
-}
-
 export async function loadParticipations(): Promise<void> {
-  const storageKeys = await AsyncStorage.getAllKeys();
-  const rows = await Promise.all(
-    storageKeys
-      .filter(key => key.startsWith(STORAGE_KEY_PREFIX))
-      .map(async key => ({ key, participation: parseRow(await AsyncStorage.getItem(key)) }))
-  );
+  const rows = await readRows();
   const participations = rows.flatMap(row => row.participation ?? []);
   store.setState({
-    participations: Object.fromEntries(participations.map(item => [getStorageKey(item), item])),
+    participations: Object.fromEntries(participations.map(item => [getRowKey(item), item])),
     corruptRowKeys: rows.filter(row => row.participation === null).map(row => row.key),
   });
 }
 
 export function findParticipation(key: ParticipationKey): StoredParticipation | undefined {
-  return store.getState().participations[getStorageKey(key)];
+  return store.getState().participations[getRowKey(key)];
 }
 
 /**
@@ -67,13 +37,13 @@ export function findParticipation(key: ParticipationKey): StoredParticipation | 
  * A failed write is reported through `useHasWriteFailed`, so a full phone still delivers its test.
  */
 export async function saveParticipation(participation: StoredParticipation): Promise<void> {
-  const storageKey = getStorageKey(participation);
+  const rowKey = getRowKey(participation);
   store.setState(state => ({
-    participations: { ...state.participations, [storageKey]: participation },
-    corruptRowKeys: state.corruptRowKeys.filter(key => key !== storageKey),
+    participations: { ...state.participations, [rowKey]: participation },
+    corruptRowKeys: state.corruptRowKeys.filter(key => key !== rowKey),
   }));
   try {
-    await AsyncStorage.setItem(storageKey, JSON.stringify(participation));
+    await writeRow(participation);
     store.setState({ hasLastWriteFailed: false });
   } catch {
     store.setState({ hasLastWriteFailed: true });
@@ -98,23 +68,23 @@ export function patchParticipation(
   return updateParticipation(key, participation => ({ ...participation, ...changes }));
 }
 
-async function deleteRows(storageKeys: readonly string[]): Promise<void> {
+async function deleteByRowKeys(rowKeys: readonly string[]): Promise<void> {
   store.setState(state => ({
     participations: Object.fromEntries(
-      Object.entries(state.participations).filter(([key]) => !storageKeys.includes(key))
+      Object.entries(state.participations).filter(([key]) => !rowKeys.includes(key))
     ),
-    corruptRowKeys: state.corruptRowKeys.filter(key => !storageKeys.includes(key)),
+    corruptRowKeys: state.corruptRowKeys.filter(key => !rowKeys.includes(key)),
   }));
-  await Promise.all(storageKeys.map(key => AsyncStorage.removeItem(key)));
+  await deleteRows(rowKeys);
 }
 
 export function deleteCorruptRows(ownerId: string): Promise<void> {
-  return deleteRows(filterKeysByOwner(store.getState().corruptRowKeys, ownerId));
+  return deleteByRowKeys(filterKeysByOwner(store.getState().corruptRowKeys, ownerId));
 }
 
 export function deleteParticipations(ownerId: string): Promise<void> {
   const { participations, corruptRowKeys } = store.getState();
-  return deleteRows(
+  return deleteByRowKeys(
     filterKeysByOwner([...Object.keys(participations), ...corruptRowKeys], ownerId)
   );
 }
@@ -128,15 +98,15 @@ export async function transferParticipations(
   for (const source of participations.filter(item => item.ownerId === sourceOwnerId)) {
     await saveParticipation({ ...source, ownerId: targetOwnerId, isMissingOnServer: true });
     if (!store.getState().hasLastWriteFailed) {
-      await deleteRows([getStorageKey(source)]);
+      await deleteByRowKeys([getRowKey(source)]);
     }
   }
   await deleteCorruptRows(sourceOwnerId);
 }
 
 export function useParticipation(testId: string): StoredParticipation | undefined {
-  const storageKey = getStorageKey({ ownerId: useOwnerId(), testId });
-  return useStore(store, state => state.participations[storageKey]);
+  const rowKey = getRowKey({ ownerId: useOwnerId(), testId });
+  return useStore(store, state => state.participations[rowKey]);
 }
 
 /** Returns the current owner's participations that satisfy `predicate`. */
