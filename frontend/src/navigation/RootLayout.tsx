@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Screen, useThemeColors } from '../components/ui';
 import { ParticipationSync } from '../features/participation/components/ParticipationSync';
-import { useDeletedAccountCleanup } from '../features/participation/hooks/useDeletedAccountCleanup';
+import { useAccountReconciliation } from '../features/participation/hooks/useAccountReconciliation';
 import { useRatingSync } from '../features/rating/hooks/useRatingSync';
 import { useStartup } from './useStartup';
 
@@ -14,7 +14,7 @@ const MIN_LANDSCAPE_HEIGHT = 500;
 
 /** Runs the work that continues on every screen, without rendering the navigator again. */
 function BackgroundSync(): ReactElement {
-  useDeletedAccountCleanup();
+  useAccountReconciliation();
   useRatingSync();
   return <ParticipationSync />;
 }

@@ -12,10 +12,10 @@ import { deleteAccountData, transferAccountData } from '../accountData';
  * Its data is deleted only if this phone requested the deletion. Otherwise the data is transferred,
  * because restoring a database dump also removes accounts.
  */
-export function useDeletedAccountCleanup(): void {
+export function useAccountReconciliation(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const { mutate: cleanUpAccount } = useMutation({
+  const { mutate: reconcileAccount } = useMutation({
     mutationFn: ({ previousUserId, userId }: { previousUserId: string; userId: string }) =>
       profileStore.getState()[previousUserId]?.hasRequestedDeletion
         ? deleteAccountData(services, previousUserId)
@@ -27,9 +27,9 @@ export function useDeletedAccountCleanup(): void {
     () =>
       sessionStore.subscribe(({ account }, { account: previous }) => {
         if (previous && account?.email === previous.email && account.userId !== previous.userId) {
-          cleanUpAccount({ previousUserId: previous.userId, userId: account.userId });
+          reconcileAccount({ previousUserId: previous.userId, userId: account.userId });
         }
       }),
-    [cleanUpAccount]
+    [reconcileAccount]
   );
 }
