@@ -45,10 +45,20 @@ it('removes the notice on joining again', async () => {
   expect(screen.queryByText(NOTICE_TITLE, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
+it('keeps the row when its removal is cancelled', async () => {
+  const { rowKey } = await launchWithCorruptRow();
+
+  await pressButton('Remove');
+  await pressButton('Cancel');
+
+  expect(await AsyncStorage.getItem(rowKey)).not.toBeNull();
+});
+
 it('does not report a removed row after a relaunch', async () => {
   const { device } = await launchWithCorruptRow();
 
   await pressButton('Remove');
+  await pressButton('Remove anyway');
   await device.launchApp();
 
   expect(screen.queryByText(NOTICE_TITLE)).not.toBeOnTheScreen();

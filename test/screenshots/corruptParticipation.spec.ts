@@ -17,4 +17,6 @@ test('corrupt participation', async ({ backend, device, page }) => {
   await device.launchApp();
 
   await captureWhenVisible(page, '1 test could not be opened', 'home-corrupt-test');
+  await page.getByRole('button', { name: 'Remove' }).click();
+  await captureWhenVisible(page, 'Remove 1 damaged test?', 'home-corrupt-test-remove');
 });
