@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import * as tokenizer from '../src/features/task/tokenizeLine';
+import { installFakeTimers } from './steps/fakeTimers';
 import { checkAnswer, openPractice } from './steps/practice';
 import { pressButton } from './steps/pressButton';
 
@@ -13,6 +14,8 @@ const CHOICE_TASK = generateTask({
   lang: 'py',
   seed: 1,
 });
+
+installFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
 

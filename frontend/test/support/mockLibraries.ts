@@ -18,7 +18,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 );
 
 // FlashList renders no rows until it has measured a native layout.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./FakeFlashList').FakeFlashList }));
 
 // The library's mock returns zeros and undefined.
 jest.mock('expo-crypto', () => {
